@@ -1,0 +1,30 @@
+import expoPreset from 'jest-expo/jest-preset.js';
+
+export default {
+  testTimeout: 30_000,
+  projects: [
+    {
+      displayName: 'server',
+      testEnvironment: 'node',
+      roots: ['domain', 'brand', 'server', 'dev', 'test'].map((name) => `<rootDir>/${name}`),
+      testMatch: ['**/*.test.ts'],
+      extensionsToTreatAsEsm: ['.ts'],
+      transform: { '\\.ts$': ['babel-jest', { presets: ['@babel/preset-typescript'] }] },
+
+      setupFiles: ['<rootDir>/test/support/seedPropertyTests.ts'],
+    },
+    {
+      displayName: 'app',
+      preset: 'jest-expo',
+      roots: ['<rootDir>/src'],
+      testMatch: ['**/*.test.{ts,tsx}'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      transformIgnorePatterns: expoPreset.transformIgnorePatterns,
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup.js',
+        '<rootDir>/test/support/mockNativeModules.ts',
+        '<rootDir>/test/support/seedPropertyTests.ts',
+      ],
+    },
+  ],
+};
