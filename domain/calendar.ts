@@ -5,7 +5,6 @@ export const DAY_MS = MINUTES_PER_DAY * MINUTE_MS;
 
 /** 0 is Sunday. */
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
-export const FRIDAY = 5;
 export const SATURDAY = 6;
 
 /** Wall-clock day (YYYY-MM-DD) and time (HH:mm) in Israel. */

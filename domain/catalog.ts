@@ -24,6 +24,20 @@ export function createCatalog(places: Place[], cursor: string): Catalog {
   return { cursor, placesById: new Map(places.map((place) => [place.id, place])) };
 }
 
+const sortedPlacesCache = new WeakMap<Catalog, Place[]>();
+
+/** Hebrew code points are in alphabetical order, so no collator is needed. */
+export function listPlacesByName(catalog: Catalog): Place[] {
+  const places =
+    sortedPlacesCache.get(catalog) ??
+    [...catalog.placesById.values()].sort((first, second) => {
+      if (first.name === second.name) return first.id < second.id ? -1 : 1;
+      return first.name < second.name ? -1 : 1;
+    });
+  sortedPlacesCache.set(catalog, places);
+  return places;
+}
+
 export function createDelta({ cursor, placesById }: Catalog, updatedSince = ''): CatalogDelta {
   if (updatedSince === cursor) return { places: [], cursor };
   const places = [...placesById.values()];

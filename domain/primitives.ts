@@ -3,10 +3,13 @@ import { cleanLine } from './text';
 
 export const idSchema = z.guid().toLowerCase();
 
+export const MIN_DAY = '2000-01-01';
+export const MAX_DAY = '2099-12-31';
+
 /** Calendar day, YYYY-MM-DD. */
 export const daySchema = z.iso
   .date()
-  .refine((day) => day >= '2000' && day < '2100', 'Expected a year from 2000 to 2099');
+  .refine((day) => day >= MIN_DAY && day <= MAX_DAY, `Expected ${MIN_DAY} to ${MAX_DAY}`);
 
 /** Time of day, HH:mm. */
 export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected HH:mm');

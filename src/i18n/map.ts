@@ -1,0 +1,5 @@
+export const map = {
+  allRegions: 'כל הארץ',
+  zoomIn: 'הגדלה',
+  zoomOut: 'הקטנה',
+} as const;
