@@ -1,5 +1,5 @@
 import { listWeekdaySpans, type OpeningSpan } from '../domain/openingHours';
-import type { EditorPlace } from '../domain/place';
+import type { EditorPlace, Place } from '../domain/place';
 import type { CheckResult, TrailInfo } from '../domain/placeRecords';
 import { formatDay } from './dateText';
 import {
@@ -35,6 +35,10 @@ export function formatDuration(totalMinutes: number): string {
   const hoursText = HOUR_WORDS[hours] ?? `${hours} שעות`;
   if (minutes === 0) return hoursText;
   return `${hoursText} ${MINUTE_WORDS[minutes] ?? `ו־${minutes} דק׳`}`;
+}
+
+export function formatPlaceSummary(place: Place): string {
+  return joinFacts(formatTypeAndRegion(place), formatDuration(place.check.durationMin));
 }
 
 export function formatDistance(distanceKm: number): string {

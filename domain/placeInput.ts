@@ -25,6 +25,7 @@ const POINT_ERROR_MESSAGES = {
   outside_country: 'The point is outside Israel',
 };
 
+export const placeNameSchema = createTextSchema(2, 80);
 const coordinateSchema = z.number().nullable().default(null);
 
 const fieldsSchema = z.object({
@@ -33,7 +34,7 @@ const fieldsSchema = z.object({
   /** The version that a PUT is based on. */
   updatedAt: instantSchema.optional(),
   type: z.enum(PLACE_TYPES),
-  name: createTextSchema(2, 80),
+  name: placeNameSchema,
   description: createTextSchema(0, 4000, cleanMultilineText).default(''),
   region: z.enum(REGIONS).nullable().default(null),
   seasons: createSetSchema(SEASONS),

@@ -8,17 +8,19 @@ const MIN_STEM_LENGTH = 2;
 /** One edit away from a shorter query, almost every name matches. */
 const MIN_FUZZY_QUERY_LENGTH = 4;
 
+type SearchablePlace = Pick<Place, 'name' | 'address' | 'description'>;
+
 interface SearchEntry {
-  place: Place;
+  place: SearchablePlace;
   name: string;
   /** Name, address and description. */
   fullText: string;
 }
 
-const entryCache = new WeakMap<Place, SearchEntry>();
+const entryCache = new WeakMap<SearchablePlace, SearchEntry>();
 
 /** Normalizes a place's text once. Call it ahead of time to keep the first search fast. */
-export function indexPlace(place: Place): SearchEntry {
+export function indexPlace(place: SearchablePlace): SearchEntry {
   let entry = entryCache.get(place);
   if (!entry) {
     const fullText = normalizeHebrew(`${place.name} ${place.address} ${place.description}`);
@@ -75,7 +77,7 @@ function filterByName(entries: SearchEntry[], words: string[]): SearchEntry[] {
 }
 
 /** Returns the matching places, best match first. */
-export function searchPlaces(places: Place[], query: string): Place[] {
+export function searchPlaces<Item extends SearchablePlace>(places: Item[], query: string): Item[] {
   const phrase = normalizeHebrew(query);
   if (phrase === '') return places;
 
@@ -92,5 +94,5 @@ export function searchPlaces(places: Place[], query: string): Place[] {
     ...entries.filter(({ fullText }) => words.every((word) => fullText.includes(word))),
     ...(allowsTypo ? findNamesWithOneTypo(entries, words) : []),
   ]);
-  return [...rankedEntries].map((entry) => entry.place);
+  return [...rankedEntries].map((entry) => entry.place as Item);
 }

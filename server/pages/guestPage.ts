@@ -3,7 +3,7 @@ import {
   formatCheckDate,
   formatCost,
   formatDistance,
-  formatDuration,
+  formatPlaceSummary,
   formatRouteShape,
   formatTypeAndRegion,
   formatWeekdayHours,
@@ -68,11 +68,10 @@ export function renderGuestPage(
   const trailhead = getTrailhead(place);
   const coverPhoto = requireFound(getCoverPhoto(place), 'Photo');
   const dateText = day && formatDayAndTime(day, time);
-  const subtitle = formatTypeAndRegion(place);
 
   return renderTemplate('guest', {
     place,
-    subtitle,
+    subtitle: formatTypeAndRegion(place),
     dateText,
     warning: getScheduleWarning(place, invitation, today),
     photoPath: new URL(coverPhoto.url).pathname,
@@ -86,7 +85,7 @@ export function renderGuestPage(
     storeLinks: listStoreLinks(config),
     openGraph: {
       title: formatInvitationSentence(place.name, invitation),
-      description: joinFacts(dateText, subtitle, formatDuration(place.check.durationMin)),
+      description: joinFacts(dateText, formatPlaceSummary(place)),
       url: buildInvitationUrl(config.PUBLIC_URL, invitation),
       image: buildMediaUrl(config, coverPhoto.id, PHOTO_FILE_NAMES.preview),
     },

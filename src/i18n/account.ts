@@ -26,6 +26,7 @@ export const account = {
   deleteWarning: 'כתובת המייל, המועדפים ודיווחי העומס שלכם יימחקו לצמיתות.',
   deletePrompt: 'לאישור, הקלידו מחיקה או DELETE',
   deleteConfirm: 'מחיקה לצמיתות',
+  deleteRequiresSignIn: 'החשבון לא נמחק. היכנסו אליו שוב ונסו פעם נוספת',
   deleted: 'החשבון נמחק',
   sessionExpired: 'יצאתם מהחשבון. המועדפים נשארו במכשיר',
 } as const;

@@ -21,7 +21,7 @@ export const invitation = {
   timePassed: 'המועד שבחרתם כבר עבר',
   sendWhatsApp: 'הזמנת חברים בוואטסאפ',
   more: 'עוד…',
-  inviteTo: 'הזמנת חברים אל {{name}}',
+  invite: 'הזמנת חברים',
   invited: 'הוזמנתם לטיול',
   passed: 'תאריך הטיול כבר עבר',
   addToCalendar: 'הוספה ליומן',

@@ -1,7 +1,7 @@
 export const place = {
   about: 'על המקום',
   photo: 'תמונה {{position}} מתוך {{total}}',
-  gallery: 'תמונות',
+  photoCount: '{{total}} תמונות',
   seasons: 'מתי כדאי',
   allYear: 'כל השנה',
   activities: 'מה עושים',

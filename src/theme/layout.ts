@@ -12,3 +12,8 @@ export const SHADOWS = {
   floating: '0 6px 18px rgba(42, 35, 24, 0.18)',
   sheet: '0 -6px 28px rgba(42, 35, 24, 0.18)',
 };
+
+export const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
+
+/** The content container of a scrolling screen. */
+export const PAGE_CONTENT = { gap: 16, paddingHorizontal: PAGE_MARGIN, paddingVertical: 16 };

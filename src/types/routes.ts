@@ -21,7 +21,7 @@ export type StackParams = {
   OpenWith: { destination: Destination; hasFailed: boolean };
   Share: { place: Place; schedule?: Schedule };
   CrowdReport: { place: Place };
-  StoryPlayer: { place: Place };
+  StoryPlayer: undefined;
   SignIn: undefined;
   DeleteAccount: undefined;
 };

@@ -21,7 +21,7 @@ export class RequestError extends Error {
   }
 }
 
-export function hasErrorCode(error: unknown, code: RequestErrorCode): error is RequestError {
+export function hasErrorCode(error: unknown, code: RequestErrorCode): boolean {
   return error instanceof RequestError && error.code === code;
 }
 
