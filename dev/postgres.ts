@@ -1,19 +1,25 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { z } from 'zod';
+import { databaseConfigSchema, parseConfig } from '../server/config';
 import { connectClient } from '../server/db';
 
 // Linux packages accept the OS user without a password only on this socket.
 const SOCKET_DIRECTORY = '/var/run/postgresql';
 
+const settingsSchema = databaseConfigSchema
+  .extend({ PGHOST: z.string(), PGUSER: z.string() })
+  .partial();
+
 /** Returns the URL of `databaseName` on the server in DATABASE_URL, or on the local server. */
 export function buildDatabaseUrl(databaseName: string): string {
-  const { DATABASE_URL, PGHOST, PGUSER } = process.env;
+  const { DATABASE_URL, PGHOST, PGUSER } = parseConfig(settingsSchema, process.env);
   const localQuery = new URLSearchParams({
     host: PGHOST ?? (existsSync(SOCKET_DIRECTORY) ? SOCKET_DIRECTORY : 'localhost'),
     user: PGUSER ?? userInfo().username,
   });
-  const url = new URL(DATABASE_URL || `postgres:///?${localQuery}`);
+  const url = new URL(DATABASE_URL ?? `postgres:///?${localQuery}`);
   url.pathname = `/${databaseName}`;
   return url.href;
 }

@@ -1,0 +1,40 @@
+<!doctype html>
+<html lang="he" dir="rtl">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="light dark" />
+    <title>שבילון</title>
+    <style>
+      html {
+        height: 100%;
+        overflow: hidden;
+        background: light-dark(#d8ccba, #0e0c0a);
+      }
+      /* Phone width. The transform also confines modals, which have fixed positions. */
+      body {
+        max-width: 430px;
+        height: 100%;
+        margin: auto;
+        overflow: hidden;
+        transform: translateZ(0);
+      }
+      #root {
+        display: flex;
+        height: 100%;
+        overflow: clip;
+      }
+      /* Phones draw neither scroll bars nor a focus ring around text fields. */
+      * {
+        scrollbar-width: none;
+      }
+      input:not([role='switch']),
+      textarea {
+        outline: none;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
