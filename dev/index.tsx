@@ -1,14 +1,18 @@
 import { registerRootComponent } from 'expo';
 import { View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import { GridMap } from '../src/components/map/GridMap';
 import type { DeviceServices } from '../src/services/device/types';
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
 import { fileCache } from './browser/fileCache';
-import { disablePositionCache } from './browser/geolocation';
 import { links, openShareSheet } from './browser/links';
+import { disablePositionCache, suppressClickAfterDrag } from './browser/phoneBehavior';
 
+// On by default on phones: inactive screens are detached.
+enableScreens();
 disablePositionCache();
+suppressClickAfterDrag();
 
 const standIns: DeviceServices = {
   apiUrl: localStorage.getItem('dev.apiUrl') ?? String(process.env.EXPO_PUBLIC_API_URL),

@@ -32,6 +32,10 @@
       textarea {
         outline: none;
       }
+      /* Phones apply thumbColor in both states; react-native-web turns an active thumb teal. */
+      div:has(+ input[role='switch']) {
+        background: white !important;
+      }
     </style>
   </head>
   <body>

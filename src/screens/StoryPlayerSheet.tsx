@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { joinFacts } from '../../brand/placeText';
 import { listStories } from '../../domain/media';
+import { CoverPhoto } from '../components/place/PlacePhoto';
 import { formatSeconds, PlayerControls } from '../components/stories/PlayerControls';
 import { Card } from '../components/ui/Card';
 import { ListRow } from '../components/ui/ListRow';
@@ -11,6 +12,7 @@ import { useServices } from '../contexts/ServicesContext';
 import { findCachedUri } from '../stores/mediaCache';
 import { toStoryFile } from '../stores/storyCache';
 import { getStoryTitle } from '../stores/storyPlayer';
+import { RADII } from '../theme/layout';
 
 export function StoryPlayerSheet() {
   const { t } = useTranslation();
@@ -23,6 +25,7 @@ export function StoryPlayerSheet() {
   const stories = listStories(place);
   return (
     <Sheet title={getStoryTitle(track.story)} subtitle={place.name}>
+      <CoverPhoto place={place} style={{ height: 140, borderRadius: RADII.card }} />
       {error && <Notice text={t(`stories.errors.${error}`)} />}
       <PlayerControls track={track} />
       {stories.length > 1 && (

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RESEND_COOLDOWN_SECONDS } from '../../../domain/account';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 
 export function ResendButton({ sentAtMs, onPress }: { sentAtMs: number; onPress: () => void }) {
@@ -16,14 +17,12 @@ export function ResendButton({ sentAtMs, onPress }: { sentAtMs: number; onPress:
     return () => clearInterval(timer);
   }, [isWaiting]);
 
+  if (!isWaiting) {
+    return <Button isCompact variant="text" label={t('account.resend')} onPress={onPress} />;
+  }
   return (
-    <Button
-      grows
-      isCompact
-      variant="text"
-      disabled={isWaiting}
-      label={isWaiting ? t('account.resendIn', { count: remainingSeconds }) : t('account.resend')}
-      onPress={onPress}
-    />
+    <AppText variant="small" color="secondaryText">
+      {t('account.resendIn', { count: remainingSeconds })}
+    </AppText>
   );
 }

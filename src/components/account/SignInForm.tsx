@@ -40,14 +40,13 @@ export function SignInForm() {
       </AppText>
       <CodeField code={code} errorText={errorText} onChange={signIn.changeCode} />
       <Button label={t('account.signIn')} isBusy={isBusy} onPress={() => signIn.verifyCode(code)} />
-      <Row wraps gap={0}>
+      <Row wraps gap={0} style={{ justifyContent: 'space-between' }}>
         <ResendButton
           key={codeRequest.sentAtMs}
           sentAtMs={codeRequest.sentAtMs}
           onPress={signIn.sendCode}
         />
         <Button
-          grows
           isCompact
           variant="text"
           label={t('account.changeEmail')}

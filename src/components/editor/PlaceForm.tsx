@@ -22,8 +22,8 @@ import { TypeFields } from './TypeFields';
 export function PlaceForm({ placeId, place }: { placeId: string; place: EditorPlace | undefined }) {
   const { t } = useTranslation();
   const { media = [], status = 'draft' } = place ?? {};
-  const { scrollRef, scrollToSection, scrollToFirstError, registerSection } = useSectionScroll();
-  const editor = usePlaceEditor(placeId, place, scrollToFirstError);
+  const { scrollRef, revealSections, registerSection } = useSectionScroll();
+  const editor = usePlaceEditor(placeId, place, revealSections);
   const mediaEditor = useMediaEditor(placeId, media, editor);
 
   const getSectionProps = (name: SectionName) => ({
@@ -66,7 +66,11 @@ export function PlaceForm({ placeId, place }: { placeId: string; place: EditorPl
           <RemovalCard isPublished={status === 'published'} onRemove={editor.removePlace} />
         )}
       </ScrollView>
-      <SaveBar editor={editor} status={status} onSelectRequirement={scrollToSection} />
+      <SaveBar
+        editor={editor}
+        status={status}
+        onSelectRequirement={(requirement) => revealSections([requirement])}
+      />
       <LeaveGuard
         hasPendingUploads={mediaEditor.uploads.some((upload) => !upload.file.refusal)}
         isDeleted={editor.isDeleted}

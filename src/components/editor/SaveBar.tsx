@@ -5,7 +5,7 @@ import type { PlaceEditor } from '../../hooks/editor/usePlaceEditor';
 import { useProfile } from '../../hooks/useAccount';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { formatError, hasErrorCode, RequestError } from '../../services/api/requestError';
+import { formatError, getMissingRequirements, hasErrorCode } from '../../services/api/requestError';
 import { BottomBar } from '../ui/BottomBar';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
@@ -25,7 +25,7 @@ function SaveProblem({ editor, onSelectRequirement }: SaveProblemProps) {
   const navigation = useStackNavigation();
   const profile = useProfile();
   const { error } = editor;
-  const missing = error instanceof RequestError ? error.details.missing : undefined;
+  const missing = getMissingRequirements(error);
 
   if (!profile) {
     return (
@@ -39,7 +39,7 @@ function SaveProblem({ editor, onSelectRequirement }: SaveProblemProps) {
       </Notice>
     );
   }
-  if (missing) {
+  if (missing.length > 0) {
     return (
       <Notice text={t('editor.missing')}>
         <Row wraps>

@@ -29,9 +29,9 @@ export function MapToolbar({
       <Row>
         <Row fills style={styles.summary}>
           <AppText role="heading" variant="strong">
-            {t('common.placeCount', { count: placeCount })}
+            {placeCount > 0 ? t('common.placeCount', { count: placeCount }) : t('common.tabs.Map')}
           </AppText>
-          {isFiltered && (
+          {isFiltered && placeCount > 0 && (
             <Button
               isCompact
               variant="text"

@@ -19,7 +19,7 @@ function GalleryPhoto({ photo, label, width }: { photo: Photo; label: string; wi
   // The thumbnail is already cached, so it shows at once, and offline in place of the full photo.
   const thumbnailUri = useThumbnailUri(photo);
   return (
-    <View accessible role="img" aria-label={label} style={{ width }}>
+    <View accessible role="img" aria-label={label} style={{ width, height: '100%' }}>
       <Image accessibilityLabel="" source={thumbnailUri} style={StyleSheet.absoluteFill} />
       <Image accessibilityLabel="" source={photo.url} style={StyleSheet.absoluteFill} />
     </View>
@@ -29,13 +29,13 @@ function GalleryPhoto({ photo, label, width }: { photo: Photo; label: string; wi
 export function Gallery({ place, minHeight }: { place: Place; minHeight: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const paddingTop = useSafeAreaInsets().top + 24;
+  const statusBarHeight = useSafeAreaInsets().top;
   const [width, setWidth] = useState(useSafeAreaFrame().width);
   const photos = listPhotos(place);
 
   return (
     <View
-      style={[styles.gallery, { minHeight, paddingTop }]}
+      style={[styles.gallery, { minHeight, paddingTop: statusBarHeight + PAGE_MARGIN }]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <ScrollView
@@ -54,6 +54,7 @@ export function Gallery({ place, minHeight }: { place: Place; minHeight: number 
           />
         ))}
       </ScrollView>
+      <View style={[styles.statusBarScrim, { height: statusBarHeight }]} />
       <PhotoScrim style={styles.caption}>
         <AppText
           role="heading"
@@ -90,4 +91,11 @@ const useStyles = createStylesHook((colors) => ({
   },
   caption: { padding: PAGE_MARGIN, paddingTop: 56, pointerEvents: 'none' },
   subtitle: { flex: 1 },
+  statusBarScrim: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    opacity: 0.6,
+    backgroundColor: colors.page,
+  },
 }));

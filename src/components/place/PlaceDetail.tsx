@@ -29,8 +29,8 @@ export function PlaceDetail({ place, outing }: { place: Place; outing?: Outing }
             {outing && <InvitationBanner outing={{ ...outing, placeName: place.name }} />}
             <CrowdWarning placeId={place.id} />
             <CheckTiles check={place.check} />
-            <AboutCard place={place} />
             <StoryCard place={place} />
+            <AboutCard place={place} />
             {place.trail && <TrailCard trail={place.trail} />}
             {place.park && <ParkCard park={place.park} />}
             {place.venue && <VenueCards venue={place.venue} />}

@@ -6,7 +6,7 @@ export const ATTRIBUTE_ICONS: Record<Category | Feature, IconName> = {
   park: 'leaf-outline',
   venue: 'umbrella-outline',
   water: 'water-outline',
-  stroller: 'accessibility-outline',
+  stroller: 'stroller',
   dogs: 'paw-outline',
   loop: 'sync-outline',
   challenging: 'trending-up-outline',

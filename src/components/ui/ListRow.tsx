@@ -41,7 +41,7 @@ export function ListRow({
           </AppText>
         )}
       </Column>
-      {accessory || <Icon name="chevron-back" size={18} color="secondaryText" />}
+      <View>{accessory || <Icon name="chevron-back" size={18} color="secondaryText" />}</View>
     </Touchable>
   );
 }

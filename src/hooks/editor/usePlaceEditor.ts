@@ -5,11 +5,13 @@ import { Keyboard } from 'react-native';
 import type { EditorPlace } from '../../../domain/place';
 import type { PlaceInput } from '../../../domain/placeInput';
 import { useServices } from '../../contexts/ServicesContext';
+import { getMissingRequirements } from '../../services/api/requestError';
 import { useIsraelNow } from '../useNow';
 import { useEditorCache } from './editorQueries';
 import { resolvePlaceForm } from './placeFormResolver';
 import { toFormValues, type PlaceFormValues } from './placeFormValues';
 import { usePlaceWriter } from './usePlaceWriter';
+import { listSectionsWithErrors, type SectionName } from './useSectionScroll';
 
 interface SaveOptions {
   publishes: boolean;
@@ -19,7 +21,7 @@ interface SaveOptions {
 export function usePlaceEditor(
   placeId: string,
   place: EditorPlace | undefined,
-  onInvalid: (errors: object) => void,
+  revealSections: (sections: SectionName[]) => void,
 ) {
   const { t } = useTranslation();
   const { api, toasts } = useServices();
@@ -45,6 +47,7 @@ export function usePlaceEditor(
       if (publishes) cache.setPlace(await api.editor.publishPlace(placeId));
       toasts.showToast(t(publishes ? 'editor.published' : 'editor.saved'));
     },
+    onError: (error) => revealSections(getMissingRequirements(error)),
   });
 
   const removal = useMutation({
@@ -64,13 +67,16 @@ export function usePlaceEditor(
   function savePlace(options: SaveOptions) {
     Keyboard.dismiss();
     removal.reset();
-    void form.handleSubmit((input) => saving.mutate({ ...options, input }), onInvalid)();
+    void form.handleSubmit(
+      (input) => saving.mutate({ ...options, input }),
+      (errors) => revealSections(listSectionsWithErrors(errors)),
+    )();
   }
 
   /** A file belongs to a saved place, and saving requires a name. */
   async function validateName(): Promise<boolean> {
     const isValid = place !== undefined || (await form.trigger('name'));
-    if (!isValid) onInvalid({ name: true });
+    if (!isValid) revealSections(['basics']);
     return isValid;
   }
 

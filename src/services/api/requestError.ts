@@ -25,6 +25,10 @@ export function hasErrorCode(error: unknown, code: RequestErrorCode): boolean {
   return error instanceof RequestError && error.code === code;
 }
 
+export function getMissingRequirements(error: unknown) {
+  return (error instanceof RequestError && error.details.missing) || [];
+}
+
 /** The `retry` option for idempotent mutations. */
 export function shouldRetry(retryCount: number, error: Error): boolean {
   const isTransient = error instanceof RequestError && (error.status === 0 || error.status >= 500);
