@@ -42,7 +42,10 @@ export function startBackgroundSync(services: Services): () => void {
       void queryClient.invalidateQueries({}, { cancelRefetch: false });
     }),
     session.subscribe(({ value }, previous) => {
-      if (value?.token !== previous.value?.token) syncAccount();
+      if (!value || value.token === previous.value?.token) return;
+      // An Undo that was offered before this sign-in belongs to the previous user.
+      services.toasts.hideToast();
+      syncAccount();
     }),
     favorites.subscribe(({ value }, previous) => {
       const userId = session.getUserId();

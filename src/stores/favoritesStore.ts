@@ -39,8 +39,6 @@ export function createFavoritesStore({
     initialValue: EMPTY_DEVICE_FAVORITES,
   });
 
-  const getCurrentOwner = () => getUserId() ?? LOCAL_OWNER;
-
   function insertHeart(place: NamedPlace, createdAt: string, owner: string): void {
     const heart = { id: generateId(), placeId: place.id, createdAt, owner };
     store.updateValue((state) =>
@@ -52,7 +50,7 @@ export function createFavoritesStore({
     ...store,
 
     addFavorite(place: NamedPlace): void {
-      insertHeart(place, getNextCreatedAt(store.getValue(), getNow()), getCurrentOwner());
+      insertHeart(place, getNextCreatedAt(store.getValue(), getNow()), getUserId() ?? LOCAL_OWNER);
     },
 
     /** Returns the removed rows, for restoreFavorite. */
@@ -65,9 +63,7 @@ export function createFavoritesStore({
 
     /** An account's heart keeps its owner: as a local row, it would enter the next account. */
     restoreFavorite(place: NamedPlace, removedRows: HeartRow[]): void {
-      for (const { createdAt, owner } of removedRows) {
-        insertHeart(place, createdAt, owner === LOCAL_OWNER ? getCurrentOwner() : owner);
-      }
+      for (const { createdAt, owner } of removedRows) insertHeart(place, createdAt, owner);
     },
 
     deleteUserFavorites(userId: string): void {
