@@ -16,23 +16,22 @@ import { createState } from './state';
 
 /**
  * Serves the API from memory. `setSwitches` changes how the requests matching `pathPattern` are
- * answered: `delayMs` is slow, `isUnreachable` drops the connection, `refusalCode` is an error.
+ * answered: `delayMs` is slow, `isUnreachable` drops the request, `losesReply` drops the reply,
+ * and `refusalCode` answers with that error.
  */
 export async function startStandIn() {
   const clock = createTestClock();
   const state = createState(clock);
-  const requestLog = [];
   let switches = {};
 
   const app = express().use(cors(), express.json({ limit: '1mb' }));
   app.use(async (request, response, next) => {
-    requestLog.push(`${request.method} ${request.path}`);
-    // Without keep-alive, browsers do not repeat a request whose connection was dropped.
-    response.set({ Connection: 'close', 'Cache-Control': 'no-store' });
-    const { pathPattern = /./, delayMs = 0, isUnreachable, refusalCode } = switches;
+    response.set('Cache-Control', 'no-store');
+    const { pathPattern = /./, delayMs = 0, isUnreachable, losesReply, refusalCode } = switches;
     if (!pathPattern.test(request.path)) return next();
-    await sleep(delayMs);
+    await sleep(delayMs, undefined, { ref: false });
     if (isUnreachable) return request.socket.destroy();
+    if (losesReply) response.end = () => request.socket.destroy();
     next(refusalCode && new HttpError(refusalCode, 'Refused by the stand-in'));
   });
   registerAccountRoutes(app, state);
@@ -54,5 +53,5 @@ export async function startStandIn() {
     switches = newSwitches;
   }
 
-  return { ...driver, clock, requestLog, setSwitches, stop };
+  return { ...driver, clock, setSwitches, stop };
 }
