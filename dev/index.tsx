@@ -1,6 +1,5 @@
 import { registerRootComponent } from 'expo';
 import { View } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import { GridMap } from '../src/components/map/GridMap';
 import type { DeviceServices } from '../src/services/device/types';
@@ -9,8 +8,6 @@ import { fileCache } from './browser/fileCache';
 import { links, openShareSheet } from './browser/links';
 import { disablePositionCache, suppressClickAfterDrag } from './browser/phoneBehavior';
 
-// On by default on phones: inactive screens are detached.
-enableScreens();
 disablePositionCache();
 suppressClickAfterDrag();
 

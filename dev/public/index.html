@@ -36,6 +36,13 @@
       div:has(+ input[role='switch']) {
         background: white !important;
       }
+      /* Phones detach an inactive screen and keep its layout. A browser leaves an inactive tab
+   focusable, and collapses a covered screen, whose list then renders every row. */
+      div[style*='z-index: -1'],
+      div[style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

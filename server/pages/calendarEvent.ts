@@ -1,6 +1,6 @@
-import { TZDate } from '@date-fns/tz';
+import { tz } from '@date-fns/tz';
 import { addMinutes } from 'date-fns/addMinutes';
-import { parse } from 'date-fns/parse';
+import { parseISO } from 'date-fns/parseISO';
 import ical from 'ical-generator';
 import { addDays, TIME_ZONE } from '../../domain/calendar';
 import { buildWebDirectionsUrls } from '../../domain/directions';
@@ -11,7 +11,7 @@ import type { ServerConfig } from '../config';
 
 function getEventPeriod({ day, time }: Outing, durationMin: number) {
   if (!time) return { allDay: true, start: new Date(day), end: new Date(addDays(day, 1)) };
-  const start = new Date(parse(`${day} ${time}`, 'yyyy-MM-dd HH:mm', TZDate.tz(TIME_ZONE)));
+  const start = new Date(parseISO(`${day}T${time}`, { in: tz(TIME_ZONE) }));
   return { start, end: addMinutes(start, durationMin) };
 }
 

@@ -13,10 +13,11 @@ export function TabNavigator() {
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ title: APP_NAME, headerShown: false, freezeOnBlur: true }}
+      screenOptions={{ title: APP_NAME, headerShown: false }}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Map" component={MapScreen} />
+      {/* Frozen, so that typing in Home's search does not recluster the markers. */}
+      <Tabs.Screen name="Map" component={MapScreen} options={{ freezeOnBlur: true }} />
       <Tabs.Screen name="Favorites" component={FavoritesScreen} />
       <Tabs.Screen name="Account" component={AccountScreen} />
     </Tabs.Navigator>

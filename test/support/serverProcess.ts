@@ -26,9 +26,9 @@ export function spawnScript(scriptArguments: string[], settings: Record<string, 
   };
 }
 
-/** Runs the production entry point in a child process. */
+/** Runs the production entry point in a child process, with the flags of `npm run server`. */
 export async function startServerProcess(settings: Record<string, string>) {
-  const serverProcess = spawnScript(['server/index.ts'], settings);
+  const serverProcess = spawnScript(['--heap-growing-percent=30', 'server/index.ts'], settings);
   await serverProcess.waitForOutput('Server started');
   return { ...serverProcess, url: `http://127.0.0.1:${settings.PORT}` };
 }
