@@ -45,7 +45,9 @@ export function createStoryPlayer(storyCache: StoryCache, isOffline: () => boole
     audioPlayer.removeAllListeners('playbackStatusUpdate');
     audioPlayer.pause();
     audioPlayer.clearLockScreenControls();
+    // remove() only unregisters the player; release() frees its native decoder.
     audioPlayer.remove();
+    audioPlayer.release();
     audioPlayer = null;
   }
 

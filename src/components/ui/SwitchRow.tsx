@@ -23,7 +23,7 @@ export function SwitchRow({ label, icon, value, onChange }: SwitchRowProps) {
         <AppText>{label}</AppText>
       </Pressable>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={{ false: colors.fieldLine, true: colors.fill }}

@@ -93,7 +93,7 @@ describe('the story player', () => {
   test('releases the previous native player', async () => {
     const firstPlayer = await playStory('a');
     await playStory('b');
-    expect(firstPlayer.remove).toHaveBeenCalledTimes(1);
+    expect(firstPlayer.release).toHaveBeenCalledTimes(1);
   });
 
   test('does not seek before the start', async () => {
