@@ -7,8 +7,11 @@ import { HttpError } from './errors';
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('migrations', import.meta.url));
 const CONNECTION_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 30_000;
-/** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
-const UNAVAILABLE_SQL_STATE = /^(08|53|57)/;
+/**
+ * Errors that a retry resolves: a lost connection (08), a deadlock (40), exhausted resources (53),
+ * a shutdown (57), or a referenced row that was deleted during the request (23503).
+ */
+const TRANSIENT_SQL_STATE = /^(08|40|53|57|23503)/;
 
 export interface Queryable {
   /** `sql` must be a constant: each distinct text becomes a prepared statement. */
@@ -61,7 +64,7 @@ function wrapClient(client: pg.PoolClient): Queryable {
         return result.rows as Row[];
       } catch (error) {
         const isQueryError =
-          error instanceof pg.DatabaseError && !UNAVAILABLE_SQL_STATE.test(error.code ?? '');
+          error instanceof pg.DatabaseError && !TRANSIENT_SQL_STATE.test(error.code ?? '');
         if (isQueryError) throw error;
         throwUnavailable(error);
       }
