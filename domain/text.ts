@@ -22,7 +22,9 @@ const WORD_SEPARATORS = /[-־‐‑–—_/.,:;!?()]/g;
 
 /** Maps the spelling variants of Hebrew text to one form, for comparison only. */
 export function normalizeHebrew(text: string): string {
-  return cleanLine(text.replace(WORD_SEPARATORS, ' ').replace(DIACRITICS_AND_QUOTES, ''))
+  return cleanLine(
+    text.normalize('NFD').replace(WORD_SEPARATORS, ' ').replace(DIACRITICS_AND_QUOTES, ''),
+  )
     .toLowerCase()
     .replace(/[ךםןףץ]/g, (letter) => NON_FINAL_LETTERS[letter] ?? letter)
     .replace(/([וי])\1+/g, '$1');

@@ -2,6 +2,7 @@ import { parsePlacesCsv, selectEvenly } from '../samples/placesCsv';
 
 test.each([
   ['commas', 'name_he,kind,lat,lng\nכרם מהר"ל,spring,32.64,34.99\n'],
+  ['mixed line ends', 'name_he,kind,lat,lng\r\nכרם מהר"ל,spring,32.64,34.99\n,,,\n'],
   ['semicolons and decimal commas', 'name_he;kind;lat;lng\r\n"כרם מהר""ל";spring;32,64;34,99'],
   [
     'spaces, capitals and blank rows',

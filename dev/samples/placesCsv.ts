@@ -39,6 +39,7 @@ export function parsePlacesCsv(text: string): PlaceRow[] {
   const rows = parse<PlaceRow, Record<string, string>>(text, {
     // Spreadsheets use semicolons in locales that write decimal commas.
     delimiter: /[,;\t]/.exec(text)?.[0],
+    record_delimiter: ['\r\n', '\n', '\r'],
     columns: parseHeader,
     trim: true,
     relax_quotes: true,

@@ -18,6 +18,7 @@ const searchNames = (query) => searchPlaces(PLACES, query).map((place) => place.
 
 test.each([
   ['niqqud', 'מְצָדָה', 'מצדה'],
+  ['precomposed letters from a PDF', '\ufb3e\ufb46\ufb33ה', 'מצדה'],
   ['gershayim', 'מהר״ל', 'כרם מהר"ל'],
   ['a missing quote', 'מהרל', 'כרם מהר"ל'],
   ['a curly apostrophe', 'מג’רסה', "המג'רסה"],

@@ -17,7 +17,7 @@ export function ShareSheet({ route }: ScreenProps<'Share'>) {
   const draft = useInvitationDraft(place, schedule);
 
   const footer = (
-    <Row>
+    <Row wraps>
       <Button
         grows
         icon="logo-whatsapp"
@@ -25,6 +25,7 @@ export function ShareSheet({ route }: ScreenProps<'Share'>) {
         onPress={() => draft.sendInvitation('whatsApp')}
       />
       <Button
+        grows
         variant="secondary"
         label={t('invitation.more')}
         onPress={() => draft.sendInvitation('shareSheet')}

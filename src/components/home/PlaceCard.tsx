@@ -60,6 +60,7 @@ export const PlaceCard = memo(function PlaceCard({
 const styles = StyleSheet.create({
   card: {
     minHeight: 216,
+    paddingTop: 32,
     justifyContent: 'flex-end',
     overflow: 'hidden',
     borderRadius: RADII.card,

@@ -5,8 +5,9 @@ import { RADII } from '../../theme/layout';
 import { CoverPhoto } from '../place/PlacePhoto';
 import { AppText } from '../ui/AppText';
 import { Field } from '../ui/Field';
-import { Column } from '../ui/Flex';
+import { Column, Row } from '../ui/Flex';
 
+/** Draws `text` as a chat bubble, with its last line, the URL, as a link preview. */
 export function MessagePreview({ place, text }: { place: Place; text: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -14,18 +15,14 @@ export function MessagePreview({ place, text }: { place: Place; text: string }) 
 
   return (
     <Field label={t('invitation.preview')}>
-      <Column gap={6} style={styles.bubble}>
-        <CoverPhoto place={place} style={styles.photo} />
+      <Column gap={8} style={styles.bubble}>
         <AppText>{lines.slice(0, -1).join('\n')}</AppText>
-        <AppText
-          variant="caption"
-          color="info"
-          numberOfLines={1}
-          ellipsizeMode="middle"
-          style={styles.url}
-        >
-          {lines.at(-1)}
-        </AppText>
+        <Row gap={12} style={styles.link}>
+          <CoverPhoto place={place} style={styles.photo} />
+          <AppText variant="caption" color="info" numberOfLines={3} style={styles.url}>
+            {lines.at(-1)}
+          </AppText>
+        </Row>
       </Column>
     </Field>
   );
@@ -33,11 +30,17 @@ export function MessagePreview({ place, text }: { place: Place; text: string }) 
 
 const useStyles = createStylesHook((colors) => ({
   bubble: {
-    padding: 10,
+    padding: 12,
     borderRadius: RADII.card,
     borderTopStartRadius: 4,
     backgroundColor: colors.positiveTint,
   },
-  photo: { height: 112, borderRadius: RADII.field },
+  link: {
+    overflow: 'hidden',
+    paddingEnd: 12,
+    borderRadius: RADII.field,
+    backgroundColor: colors.card,
+  },
+  photo: { alignSelf: 'stretch', width: 96, minHeight: 72 },
   url: { writingDirection: 'ltr' },
 }));

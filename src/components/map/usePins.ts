@@ -5,7 +5,7 @@ import type { Point } from '../../../domain/geo';
 import type { MapMarker, MapViewProps } from '../../services/device/types';
 import { getVisibleBounds, MAX_ZOOM, type Camera, type Size } from './camera';
 
-const CLUSTER_OPTIONS = { radius: 44, extent: 256, maxZoom: MAX_ZOOM };
+const CLUSTER_OPTIONS = { radius: 38, extent: 256, maxZoom: MAX_ZOOM };
 /** Pins this far outside the viewport are rendered, so that they do not pop in at its edge. */
 const OVERSCAN_PIXELS = 120;
 

@@ -11,7 +11,7 @@ import { PAGE_MARGIN, RADII } from '../../theme/layout';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
-import { PhotoScrim, useThumbnailUri } from './PlacePhoto';
+import { PhotoScrim, PLACEHOLDER_PROPS, useThumbnailUri } from './PlacePhoto';
 
 const LONG_NAME_LENGTH = 36;
 
@@ -20,7 +20,12 @@ function GalleryPhoto({ photo, label, width }: { photo: Photo; label: string; wi
   const thumbnailUri = useThumbnailUri(photo);
   return (
     <View accessible role="img" aria-label={label} style={{ width, height: '100%' }}>
-      <Image accessibilityLabel="" source={thumbnailUri} style={StyleSheet.absoluteFill} />
+      <Image
+        {...PLACEHOLDER_PROPS}
+        accessibilityLabel=""
+        source={thumbnailUri}
+        style={StyleSheet.absoluteFill}
+      />
       <Image accessibilityLabel="" source={photo.url} style={StyleSheet.absoluteFill} />
     </View>
   );

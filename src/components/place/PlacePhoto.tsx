@@ -2,12 +2,16 @@ import { Image, type ImageProps } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ViewProps } from 'react-native';
 import { useStore } from 'zustand';
+import placeholder from '../../../assets/photo-placeholder.png';
 import { getCoverPhoto, type Photo } from '../../../domain/media';
 import type { Place } from '../../../domain/place';
 import { useColors } from '../../contexts/ColorsContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { toCoverFile } from '../../stores/coverCache';
 import { findCachedUri } from '../../stores/mediaCache';
+
+/** Shown until a photo loads, and offline in place of one that never did. */
+export const PLACEHOLDER_PROPS = { placeholder, placeholderContentFit: 'cover' } as const;
 
 /** Prefers the copy that is stored on the device for a favorite. */
 export function useThumbnailUri(photo: Photo | undefined): string | undefined {
@@ -30,6 +34,7 @@ export function CoverPhoto({
   const uri = useThumbnailUri(photo);
   return (
     <Image
+      {...PLACEHOLDER_PROPS}
       accessibilityLabel=""
       source={uri}
       recyclingKey={photo?.id}
@@ -44,6 +49,6 @@ export function CoverPhoto({
 export function PhotoScrim(viewProps: ViewProps) {
   const { photoScrimClear, photoScrim } = useColors();
   return (
-    <LinearGradient {...viewProps} colors={[photoScrimClear, photoScrim]} locations={[0, 0.8]} />
+    <LinearGradient {...viewProps} colors={[photoScrimClear, photoScrim]} locations={[0, 0.65]} />
   );
 }

@@ -32,7 +32,9 @@ export function StateMessage({ icon, title, detail, actionLabel, onAction }: Sta
           {detail}
         </AppText>
       </Column>
-      <Button label={actionLabel} onPress={() => void onAction()} />
+      <View style={styles.action}>
+        <Button label={actionLabel} onPress={() => void onAction()} />
+      </View>
     </Column>
   );
 }
@@ -74,4 +76,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.sunken,
   },
   texts: { alignSelf: 'stretch' },
+  action: { minWidth: 160, maxWidth: '100%' },
 }));
