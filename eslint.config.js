@@ -27,7 +27,7 @@ function createLayerZones(rootDirectory, layers) {
 }
 
 export default defineConfig(
-  globalIgnores(['**/.expo', '.data', 'ios', 'android']),
+  globalIgnores(['**/.expo', '**/.data', 'ios', 'android']),
   expoConfig,
   { rules: { 'import/no-named-as-default-member': 'off', 'import/no-named-as-default': 'off' } },
   {

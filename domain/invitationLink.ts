@@ -1,7 +1,7 @@
 // The link format is permanent: sent messages cannot be updated. See docs/invitations.md.
 import { daySchema, idSchema, timeSchema } from './primitives';
 
-export const APP_SCHEME = 'shvilon';
+const APP_SCHEME = 'shvilon';
 
 /** Wall-clock values in Israel. `time` is set only together with `day`. */
 export interface Schedule {

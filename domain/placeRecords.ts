@@ -12,7 +12,7 @@ export const FACILITIES = [
   'lawn',
   'shade_structure',
 ] as const;
-export const MAX_TIP_COUNT = 10;
+const MAX_TIP_COUNT = 10;
 export const MAX_OPENING_SPAN_COUNT = 42;
 
 export type Difficulty = (typeof DIFFICULTIES)[number];

@@ -4,7 +4,7 @@ const FORMAT_CHARACTERS = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2
 const INVALID_CHARACTERS = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\ud800-\udfff]/gu;
 
 /** Removes direction marks, control characters and unpaired surrogates. */
-export function stripInvisibleCharacters(text: string): string {
+function stripInvisibleCharacters(text: string): string {
   return text.replace(FORMAT_CHARACTERS, '').replace(INVALID_CHARACTERS, '');
 }
 

@@ -5,7 +5,7 @@ import { createNetwork } from './network';
 
 const toUuid = (number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
 
-export const PLACES = [1, 2].map((number) => ({ id: toUuid(number), name: `place ${number}` }));
+const PLACES = [1, 2].map((number) => ({ id: toUuid(number), name: `place ${number}` }));
 /** One correct clock, one in the past and one in the future. */
 const DEVICE_CLOCKS_MS = ['2027-01-08', '1999-01-01', '2060-01-01'].map(Date.parse);
 

@@ -5,7 +5,7 @@ import { buildPlaceRequest } from './placeFixtures';
 
 export const createEmail = () => `user-${randomUUID().slice(0, 8)}@shvilon.test`;
 
-export function createHttpClient(url, token) {
+function createHttpClient(url, token) {
   const client = supertest.agent(url);
   return token ? client.auth(token, { type: 'bearer' }) : client;
 }

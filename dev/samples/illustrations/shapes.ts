@@ -4,7 +4,7 @@ import type { Random } from '../sample';
 export const WIDTH = 1200;
 export const HEIGHT = 800;
 
-export type Range = [min: number, max: number];
+type Range = [min: number, max: number];
 
 export const fillPath = (path: string, color: string, opacity = 1) =>
   `<path d="${path}" fill="${color}" opacity="${opacity}"/>`;

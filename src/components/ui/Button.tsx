@@ -12,7 +12,7 @@ const LABEL_COLORS = {
   text: 'accent',
 } as const;
 
-export interface ButtonProps extends TouchableProps {
+interface ButtonProps extends TouchableProps {
   label: string;
   icon?: IconName;
   variant?: keyof typeof LABEL_COLORS;
