@@ -12,7 +12,6 @@ const INVITATION_PATH_PATTERNS = [36, 37, 38, 39].map((length) => `/p/${'.'.repe
 type Plugins = NonNullable<ExpoConfig['plugins']>;
 
 function readSetting(name: string): string | undefined {
-  // eslint-disable-next-line expo/no-dynamic-env-var -- this file runs in Node, not in the bundle
   return z.string().trim().optional().parse(process.env[name]) || undefined;
 }
 
