@@ -1,9 +1,10 @@
 import { convert } from 'geo-coordinates-parser';
-import { findPointError, type Point, type PointError } from './geo';
+import type { Point } from './geo';
+import { findPointError, type PointError } from './regions';
 import { cleanLine } from './text';
 import type { ParseResult } from './typedInput';
 
-export type CoordinateError =
+type CoordinateError =
   PointError | 'short_link' | 'link_without_coordinates' | 'israeli_grid' | 'unreadable';
 
 const MAX_NOTATION_LENGTH = 100;
@@ -12,17 +13,22 @@ const SHORT_LINK_PATTERN = /goo\.gl\/|g\.co\/|bit\.ly\/|tinyurl\.com\/|waze\.com
 const ISRAELI_GRID_PATTERN = /^\D*\d{6,7}(\.\d+)?\D+\d{6,7}(\.\d+)?\D*$/;
 
 const DEGREES = String.raw`(-?\d{1,3}(?:[.,]\d+)?)°?`;
-const DECIMAL_PAIR_PATTERN = new RegExp(`^N? ?${DEGREES} ?N?[, ]+E? ?${DEGREES} ?E?\\.?$`, 'i');
+const DECIMAL_PAIR_PATTERN = new RegExp(`^N? ?${DEGREES}[NE, ]+${DEGREES} ?E?$`, 'i');
+/** Whole degrees followed by minutes. */
+const SEXAGESIMAL_PATTERN = /^[NSEW]? ?\d{1,3}(?: ?[°º] ?|[ :])\d/i;
 
 const PAIR = String.raw`(-?\d{1,3}(?:\.\d+)?),[ +]*(-?\d{1,3}(?:\.\d+)?)`;
-// Ordered by priority: a Google Maps URL has both the pin (!3d, !4d) and the viewport center (@).
+// Ordered by priority, because one URL can hold a pin, an origin and a viewport center.
 const URL_POINT_PATTERNS = [
-  /.*!3d(-?[\d.]+)!4d(-?[\d.]+)/,
+  /^.*!3d(-?[\d.]+)!4d(-?[\d.]+)/,
   new RegExp(`[?&:](?:destination|daddr|to|q|query|coordinate)=(?:ll\\.|loc:)?${PAIR}`),
-  new RegExp(`[?&](?:ll|latlng)=${PAIR}`),
-  new RegExp(`/(?:place|search|dir/[^/]*)/${PAIR}`),
-  // The viewport center of a route (/dir/) is not its destination.
-  new RegExp(`^(?!.*/dir/).*@${PAIR}`),
+  new RegExp(`^(?!.*daddr=).*[?&](?:ll|latlng)=${PAIR}`),
+  new RegExp(`/(?:place|search)/${PAIR}`),
+  // The last stop of a route.
+  new RegExp(`/dir/(?:[^/]*/)+${PAIR}(?:/?$|/?\\?|/@|/data=)`),
+  // The viewport center counts only in a plain map view, or from zoom 15 on a place.
+  new RegExp(`/maps/@${PAIR}`),
+  new RegExp(`/place/[^/]*/@${PAIR},(?:1[5-9]|2\\d)(?:\\.\\d+)?z`),
   new RegExp(`^geo:(?!0,0)${PAIR}`, 'i'),
 ];
 
@@ -39,22 +45,27 @@ function parseUrl(url: string): Point | null {
   return null;
 }
 
-function parseNotation(text: string): Point | null {
-  if (text.length > MAX_NOTATION_LENGTH) return null;
-  const notation = text
-    .replace(/[()[\]{}]/g, '')
-    .replace(/ ?[/;] ?/, ', ')
-    .replace(/׳/g, "'")
-    .replace(/״/g, '"');
-  // The library reads "32.30" as 32°30', so decimal degrees bypass it.
-  const decimalMatch = DECIMAL_PAIR_PATTERN.exec(notation);
-  if (decimalMatch) return toMatchedPoint(decimalMatch);
+function parseSexagesimal(notation: string): Point | null {
   try {
     const { decimalLatitude, decimalLongitude } = convert(notation, 6);
     return { lat: decimalLatitude, lng: decimalLongitude };
   } catch {
     return null;
   }
+}
+
+function parseNotation(text: string): Point | null {
+  if (text.length > MAX_NOTATION_LENGTH) return null;
+  const notation = text
+    .replace(/[()[\]{}]/g, '')
+    .replace(/^ |[.,; ]+$/g, '')
+    .replace(/ ?[/;] ?/, ', ')
+    .replace(/׳/g, "'")
+    .replace(/״/g, '"');
+  const decimalMatch = DECIMAL_PAIR_PATTERN.exec(notation);
+  if (decimalMatch) return toMatchedPoint(decimalMatch);
+  // The library reads "32.30" as 32°30', so it never receives decimal degrees.
+  return SEXAGESIMAL_PATTERN.test(notation) ? parseSexagesimal(notation) : null;
 }
 
 /** Parses typed or pasted coordinates, or a map URL, to a point inside the country. */

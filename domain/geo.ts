@@ -12,7 +12,6 @@ export interface Bounds {
 
 const EARTH_RADIUS_KM = 6371;
 
-/** Includes a margin of about 10 km for points on a beach or a border road. */
 export const COUNTRY_BOUNDS: Bounds = { south: 29.4, west: 34.15, north: 33.42, east: 35.95 };
 
 const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
@@ -25,18 +24,6 @@ export function getDistanceKm(from: Point, to: Point): number {
       Math.cos(toRadians(to.lat)) *
       Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
-}
-
-export function isInCountry({ lat, lng }: Point): boolean {
-  const { south, west, north, east } = COUNTRY_BOUNDS;
-  return lat >= south && lat <= north && lng >= west && lng <= east;
-}
-
-export type PointError = 'swapped' | 'outside_country';
-
-export function findPointError(point: Point): PointError | null {
-  if (isInCountry(point)) return null;
-  return isInCountry({ lat: point.lng, lng: point.lat }) ? 'swapped' : 'outside_country';
 }
 
 export function toPoint(lat: number | null, lng: number | null): Point | null {

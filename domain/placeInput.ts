@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { findPointError, toPoint } from './geo';
+import { toPoint } from './geo';
 import { PLACE_TYPES, RECORD_KEY_BY_TYPE, SEASONS, TAGS, type Tag } from './place';
 import {
   checkResultSchema,
@@ -9,7 +9,7 @@ import {
   venueInfoSchema,
 } from './placeRecords';
 import { createTextSchema, idSchema, instantSchema } from './primitives';
-import { findRegion, REGIONS } from './regions';
+import { findPointError, findRegion, REGIONS } from './regions';
 import { cleanMultilineText, dedupeSpellings } from './text';
 
 /** The other tags are derived from the check result and the trail record. */

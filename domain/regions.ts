@@ -4,6 +4,9 @@ import { REGION_OUTLINES } from './regionOutlines';
 export const REGIONS = ['north', 'haifa', 'center', 'jerusalem', 'south', 'eilat'] as const;
 export type Region = (typeof REGIONS)[number];
 
+/** Covers the coarseness of the outlines, beaches and border roads. */
+const COUNTRY_MARGIN_KM = 20;
+
 type Segment = [start: Point, end: Point];
 
 function listSegments(region: Region): Segment[] {
@@ -59,4 +62,18 @@ export function getRegionBounds(region: Region): Bounds {
     north: Math.max(...latitudes),
     east: Math.max(...longitudes),
   };
+}
+
+export function isInCountry(point: Point): boolean {
+  const isOnGlobe = Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 180;
+  const isNearRegion = (region: Region) =>
+    isInRegion(point, region) || getDistanceToRegionKm(point, region) <= COUNTRY_MARGIN_KM;
+  return isOnGlobe && REGIONS.some(isNearRegion);
+}
+
+export type PointError = 'swapped' | 'outside_country';
+
+export function findPointError(point: Point): PointError | null {
+  if (isInCountry(point)) return null;
+  return isInCountry({ lat: point.lng, lng: point.lat }) ? 'swapped' : 'outside_country';
 }

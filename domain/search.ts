@@ -35,7 +35,10 @@ function matchesName(name: string, word: string): boolean {
   if (name.includes(word)) return true;
   const stem = word.slice(1);
   if (!PREFIX_LETTERS.includes(word.charAt(0)) || stem.length < MIN_STEM_LENGTH) return false;
-  return name.includes(stem) && name.split(' ').some((part) => [stem, `ה${stem}`].includes(part));
+  return (
+    name.includes(stem) &&
+    name.split(' ').some((part) => part.startsWith(`ה${stem}`) || part === stem)
+  );
 }
 
 function listTranspositions(word: string): string[] {
@@ -84,7 +87,9 @@ export function searchPlaces<Item extends SearchablePlace>(places: Item[], query
   const words = phrase.split(' ');
   const entries = places.map(indexPlace);
   const nameMatches = filterByName(entries, words);
-  const allowsTypo = nameMatches.length === 0 && phrase.length >= MIN_FUZZY_QUERY_LENGTH;
+  const allowsTypo =
+    phrase.length >= MIN_FUZZY_QUERY_LENGTH &&
+    !nameMatches.some(({ name }) => ` ${name} `.includes(` ${phrase} `));
 
   const rankedEntries = new Set([
     ...nameMatches.filter(({ name }) => name === phrase),

@@ -20,6 +20,8 @@ test.each([
   'https://www.google.com/maps/search/32.0853,+34.7818',
   'https://www.google.com/maps/dir/31.5,35/32.0853,34.7818/@31.8,34.9,9z',
   'נפגשים כאן: https://maps.google.com/?q=32.0853,34.7818',
+  'https://www.google.com/maps/dir/31.5,35/31.7,35.2/32.0853,34.7818/@31.8,34.9,9z',
+  'https://www.google.com/maps/place/X/@32.0853,34.7818,17z',
   'geo:32.0853,34.7818?z=12',
   'geo:0,0?q=32.0853,34.7818(חניה)',
 ])('reads %j', (text) => {
@@ -31,6 +33,8 @@ test.each([
 test.each([
   ['32.30, 34.90', 32.3, 34.9],
   ['32.5, 35', 32.5, 35],
+  ['31.46, 35.39,', 31.46, 35.39],
+  ['N31.46E35.39', 31.46, 35.39],
 ])('reads the short decimals %j as degrees, not minutes', (text, lat, lng) => {
   expect(parseCoordinates(text)).toEqual({ value: { lat, lng } });
 });
@@ -40,10 +44,16 @@ test.each([
   ['https://waze.com/ul/hsv8wrx7k2', 'short_link'],
   ['https://www.google.com/maps/place/Masada', 'link_without_coordinates'],
   ['https://www.google.com/maps/dir/Haifa/Masada/@32.0,35.1,9z', 'link_without_coordinates'],
+  ['https://www.google.com/maps/search/Masada/@32.08,34.78,8z', 'link_without_coordinates'],
+  ['https://www.google.com/maps/place/Masada/@31.47,35.30,12z', 'link_without_coordinates'],
+  ['https://maps.google.com/maps?daddr=Masada&ll=31.8,35.0', 'link_without_coordinates'],
   ['179500 665800', 'israeli_grid'],
   ['179500/665800', 'israeli_grid'],
   ['34.7818, 32.0853', 'swapped'],
   ['48.8566, 2.3522', 'outside_country'],
+  ['31.95, 35.91', 'outside_country'],
+  ['32.8, 34.2', 'outside_country'],
+  ['392, 35', 'outside_country'],
   ['32.0853', 'unreadable'],
   ['רחוב הרצל 32, דירה 35', 'unreadable'],
 ])('refuses %j as %s', (text, error) => {

@@ -47,6 +47,11 @@ test('an exact name ranks first', () => {
   expect(searchNames('עין גדי')).toEqual(['עין גדי', 'שמורת עין גדי']);
 });
 
+test('a typo is tolerated even when another name contains the typed words', () => {
+  const places = ['אחוזת נפתלי', 'תל זית'].map((name) => buildPlace({ name }));
+  expect(searchPlaces(places, 'תל זת')).toContain(places[1]);
+});
+
 test('an unrelated query matches nothing', () => {
   expect(searchNames('קילימנג׳רו')).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
-import { isInCountry, type Point } from '../../../domain/geo';
+import type { Point } from '../../../domain/geo';
+import { isInCountry } from '../../../domain/regions';
 
 /** getCurrentPositionAsync has no timeout of its own. */
 const POSITION_TIMEOUT_MS = 15_000;
