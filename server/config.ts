@@ -20,13 +20,15 @@ const originSchema = httpUrlSchema
 const listSchema = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
 
 const proxyListSchema = z.array(
-  z.union([
-    z.enum(['loopback', 'linklocal', 'uniquelocal']),
-    z.ipv4(),
-    z.ipv6(),
-    z.cidrv4(),
-    z.cidrv6(),
-  ]),
+  z
+    .union([
+      z.enum(['loopback', 'linklocal', 'uniquelocal']),
+      z.ipv4(),
+      z.ipv6(),
+      z.cidrv4(),
+      z.cidrv6(),
+    ])
+    .refine((address) => !address.endsWith('/0'), 'must not trust every address'),
 );
 
 const fingerprintSchema = z
@@ -35,12 +37,12 @@ const fingerprintSchema = z
   .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'must be 32 hex bytes separated by colons');
 
 export const databaseConfigSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_URL: createUrlSchema(/^postgres(ql)?:\/\//, 'postgres://user:password@host/name'),
 });
 
 export const serverConfigSchema = databaseConfigSchema.extend({
   PUBLIC_URL: originSchema,
-  SMTP_URL: createUrlSchema(/^smtps?:/, 'smtps://user:password@host'),
+  SMTP_URL: createUrlSchema(/^smtps?:\/\//, 'smtps://user:password@host'),
   MAIL_FROM: z.string().includes('@', 'must contain an e-mail address'),
   AUTH_SECRET: z.string().min(32, 'must have at least 32 characters'),
   MEDIA_DIR: z.string().transform((directory) => path.resolve(directory)),

@@ -8,7 +8,10 @@ import { grantEditorRole, listEditorEmails, revokeEditorRole } from './services/
 const USAGE = 'Usage: npm run editors -- add|remove|list [EMAIL]';
 
 /** Returns the action for the command-line arguments. The action returns the text to print. */
-function parseAction([actionName, address]: string[]): (db: Database) => Promise<string> {
+function parseAction([actionName, address, ...extraArguments]: string[]): (
+  db: Database,
+) => Promise<string> {
+  if (extraArguments.length > 0) throw new ConfigError(USAGE);
   if (actionName === 'list') return async (db) => (await listEditorEmails(db)).join('\n');
   if (!address || (actionName !== 'add' && actionName !== 'remove')) throw new ConfigError(USAGE);
 

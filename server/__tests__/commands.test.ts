@@ -32,6 +32,10 @@ test('editors refuses a malformed address', async () => {
   });
 });
 
+test('editors refuses a second address instead of ignoring it', async () => {
+  expect((await runEditors('remove', createEmail(), createEmail())).output).toMatch(/^Usage/);
+});
+
 test('the server reports an unreachable database in one line', async () => {
   const DATABASE_URL = `postgres://127.0.0.1:${await findFreePort()}/shvilon`;
   const { completion } = spawnScript(['server/index.ts'], { ...server.settings, DATABASE_URL });

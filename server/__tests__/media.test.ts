@@ -51,6 +51,12 @@ test('audio is served in byte ranges', async () => {
   expect(Buffer.from(await response.arrayBuffer())).toEqual(AUDIO_FILES.mp3.subarray(100, 200));
 });
 
+test("an M4A with a voice recorder's 3gp4 brand is accepted", async () => {
+  const content = Buffer.from(AUDIO_FILES.m4a);
+  content.write('3gp4', 8);
+  expect((await uploadToDraft(content, { kind: 'audio' })).durationSec).toBe(60);
+});
+
 test('a range past the end of the file is a 416', async () => {
   const story = await uploadToDraft(AUDIO_FILES.mp3, { kind: 'audio' });
   expect((await fetch(story.url, { headers: { Range: 'bytes=99999999-' } })).status).toBe(416);

@@ -44,7 +44,9 @@ function getAudioExtension({ container, codec = '', hasVideo }: IFormat): string
 async function processAudio(filePath: string): Promise<ProcessedMedia> {
   const content = await fs.readFile(filePath);
   const options = { duration: true, skipCovers: true };
-  const metadata = await parseBuffer(content, undefined, options).catch(() => null);
+  // Voice recorders write MP4 brands, such as 3gp4, that the library's own detection refuses.
+  const mimeType = content.toString('latin1', 4, 8) === 'ftyp' ? 'audio/mp4' : undefined;
+  const metadata = await parseBuffer(content, mimeType, options).catch(() => null);
   const extension = metadata && getAudioExtension(metadata.format);
   const duration = metadata?.format.duration;
   if (!extension || !duration || duration > MAX_AUDIO_DURATION_SEC) {
