@@ -15,6 +15,7 @@ export function BrowserDatePicker({
   mode,
   initialValue,
   minimumDay,
+  maximumDay = MAX_DAY,
   onConfirm,
   onClose,
 }: DatePickerProps) {
@@ -28,7 +29,7 @@ export function BrowserDatePicker({
         aria-label={title}
         type={mode}
         min={minimumDay}
-        max={MAX_DAY}
+        max={maximumDay}
         defaultValue={initialValue}
         onChange={({ target }) => setValidValue(target.validity.valid ? target.value : '')}
         style={INPUT_STYLE}

@@ -27,7 +27,7 @@ export const links: LinkService = {
   },
   canOpenUrl: async (url) => isInstalled(url),
   openSettings: async () => console.log('open app-settings:'),
-  async getInitialUrl() {
+  async takeInitialUrl() {
     const { href } = location;
     // A reload then acts as a launch from the home screen.
     history.replaceState(null, '', '/');

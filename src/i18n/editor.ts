@@ -45,6 +45,7 @@ export const editor = {
     hoursHint: 'יום בלי שעות מוצג כסגור',
     open: 'פתיחה',
     close: 'סגירה',
+    nextDay: 'ביום שלמחרת',
   },
   addSpan: 'הוספת שעות ל{{weekday}}',
   removeSpan: 'הסרת השעות',
@@ -82,7 +83,7 @@ export const editor = {
   errors: {
     unauthorized: 'עכשיו אתם מחוברים, ואפשר לנסות שוב',
     forbidden: 'לחשבון הזה אין הרשאת עריכה',
-    not_found: 'המקום נמחק בזמן שערכתם',
+    not_found: 'המקום נמחק בזמן שערכתם. שמירה נוספת תיצור אותו מחדש כטיוטה',
   },
   fieldErrors: {
     name: 'השם צריך להיות באורך 2 עד 80 תווים',
@@ -120,6 +121,7 @@ export const editor = {
     pickFailed: 'לא הצלחנו לקרוא את הקובץ',
     errors: {
       unsupported_media: 'סוג הקובץ לא נתמך, או שהקובץ פגום',
+      not_found: 'המקום או הקובץ נמחקו בינתיים',
       too_large: 'הקובץ גדול מדי',
       too_many_photos: 'אפשר לצרף עד עשר תמונות',
       not_publishable: 'למקום מפורסם חייבת להיות לפחות תמונה אחת',

@@ -22,9 +22,15 @@ export function useIncomingLinks(navigation: NavigationContainerRef<StackParams>
     async function openInvitation(url: string | null) {
       const invitation = parseInvitationUrl(url ?? '');
       await readiness.promise;
-      if (invitation) navigation.dispatch(StackActions.push('PlaceDetail', invitation));
+      if (!invitation) return;
+      // Back leads to Home, except over the editor's form, which may hold unsaved text.
+      const isEditing = navigation
+        .getRootState()
+        ?.routes.some(({ name }) => name === 'PlaceEditor');
+      if (!isEditing) navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
+      navigation.dispatch(StackActions.push('PlaceDetail', invitation));
     }
-    void links.getInitialUrl().then(openInvitation);
+    void links.takeInitialUrl().then(openInvitation);
     return links.subscribeToUrls((url) => void openInvitation(url));
   }, [links, navigation, readiness]);
 

@@ -44,6 +44,18 @@ test.describe('the trailhead field', () => {
   });
 });
 
+test('new activity types from two saves are both kept', async ({ phone, server }) => {
+  await startNewPlace(phone, 'חוף האלמוגים');
+  for (const activityType of ['צלילה', 'שנורקל']) {
+    await phone.getField('סוג פעילות חדש').fill(activityType);
+    await phone.pressButton('שמירת טיוטה');
+    await expect(phone.getControl('checkbox', activityType)).toBeChecked();
+  }
+  await expect
+    .poll(() => readSavedPlace(server))
+    .toMatchObject({ activityTypes: ['צלילה', 'שנורקל'] });
+});
+
 test.describe('typed text survives', () => {
   const TYPED_NAME = 'השם שלי';
   let draft;
@@ -64,6 +76,13 @@ test.describe('typed text survives', () => {
     await server.editor.put(`/places/${draft.id}`).send(buildPlaceRequest({ name: 'שם אחר' }));
     await phone.pressButton('שמירת טיוטה');
     await expectSavedBy(phone, 'שמירת הגרסה שלי');
+  });
+
+  test("another editor's deletion", async ({ phone, server }) => {
+    await server.editor.delete(`/places/${draft.id}`);
+    await phone.pressButton('שמירת טיוטה');
+    await expect(phone.getText('המקום נמחק בזמן שערכתם')).toBeVisible();
+    await expectSavedBy(phone, 'שמירת טיוטה');
   });
 
   test('a failed save', async ({ phone, server }) => {

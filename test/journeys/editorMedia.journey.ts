@@ -64,6 +64,25 @@ for (const [name, sizeBytes, expectedText] of [
   });
 }
 
+test('leaving without saving cancels a pending upload', async ({ phone, server }) => {
+  server.setSwitches({ pathPattern: /\/media$/, delayMs: 60_000 });
+  await addPhotos(phone);
+  await expect.poll(() => uploadCount).toBe(1);
+  const cancelledRequest = phone.page.waitForEvent('requestfailed');
+  await phone.pressButton('חזרה');
+  await phone.pressButton('יציאה בלי שמירה');
+  expect((await cancelledRequest).url()).toMatch(/\/media$/);
+});
+
+test('an unreadable HEIC is refused by name', async ({ phone }) => {
+  await chooseFiles(phone, 'הוספת תמונות', {
+    name: 'bad.heic',
+    mimeType: 'image/heic',
+    buffer: Buffer.alloc(9),
+  });
+  await expect(phone.page.getByRole('alert')).toContainText('bad.heic');
+});
+
 test('the second photo can become the cover', async ({ phone, server }) => {
   const readMediaIds = async () => (await readSavedPlace(server)).media.map((media) => media.id);
   await addPhotos(phone, 2);

@@ -37,6 +37,7 @@ function CheckDateField() {
         <DatePicker
           mode="date"
           initialValue={day ?? today}
+          maximumDay={today}
           onConfirm={onChange}
           onClose={() => setIsPicking(false)}
         />

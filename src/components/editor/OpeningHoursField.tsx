@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { formatWeekday } from '../../../brand/dateText';
 import { WEEKDAYS } from '../../../domain/calendar';
 import { MAX_OPENING_SPAN_COUNT } from '../../../domain/placeRecords';
+import { parseTime } from '../../../domain/typedInput';
 import type { PlaceFormValues } from '../../hooks/editor/placeFormValues';
 import { useFormField } from '../../hooks/editor/useFormField';
 import { AppText } from '../ui/AppText';
@@ -12,13 +13,26 @@ import { Column, Row } from '../ui/Flex';
 import { IconButton } from '../ui/IconButton';
 import { TextField } from '../ui/TextField';
 
-function TimeField({ index, edge }: { index: number; edge: 'open' | 'close' }) {
+function SpanFields({ index }: { index: number }) {
   const { t } = useTranslation();
-  const field = useFormField(`venue.openingHours.${index}.${edge}`);
+  const open = useFormField(`venue.openingHours.${index}.open`);
+  const close = useFormField(`venue.openingHours.${index}.close`);
+  const [openTime, closeTime] = [parseTime(open.value), parseTime(close.value)];
+  const isOvernight = openTime && closeTime && closeTime <= openTime;
   return (
-    <Column fills>
-      <TextField {...field} label={t(`editor.fields.${edge}`)} inputMode="decimal" />
-    </Column>
+    <>
+      <Column fills>
+        <TextField {...open} label={t('editor.fields.open')} inputMode="decimal" />
+      </Column>
+      <Column fills>
+        <TextField
+          {...close}
+          label={t('editor.fields.close')}
+          hint={isOvernight ? t('editor.fields.nextDay') : undefined}
+          inputMode="decimal"
+        />
+      </Column>
+    </>
   );
 }
 
@@ -52,8 +66,7 @@ export function OpeningHoursField() {
             (span, index) =>
               span.day === day && (
                 <Row key={span.id} style={styles.spanRow}>
-                  <TimeField index={index} edge="open" />
-                  <TimeField index={index} edge="close" />
+                  <SpanFields index={index} />
                   <IconButton
                     variant="plain"
                     icon="trash-outline"

@@ -69,6 +69,7 @@ export function PlaceForm({ placeId, place }: { placeId: string; place: EditorPl
       <SaveBar
         editor={editor}
         status={status}
+        isUploading={mediaEditor.uploads.some((upload) => !upload.error)}
         onSelectRequirement={(requirement) => revealSections([requirement])}
       />
       <LeaveGuard

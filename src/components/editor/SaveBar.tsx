@@ -76,7 +76,12 @@ function SaveProblem({ editor, onSelectRequirement }: SaveProblemProps) {
   );
 }
 
-export function SaveBar({ status, ...problemProps }: SaveProblemProps & { status: PlaceStatus }) {
+interface SaveBarProps extends SaveProblemProps {
+  status: PlaceStatus;
+  isUploading: boolean;
+}
+
+export function SaveBar({ status, isUploading, ...problemProps }: SaveBarProps) {
   const { t } = useTranslation();
   const { savePlace, isBusy } = problemProps.editor;
   const isDisabled = useIsOffline() || isBusy;
@@ -93,6 +98,7 @@ export function SaveBar({ status, ...problemProps }: SaveProblemProps & { status
           <Button
             grows
             label={t('editor.publish')}
+            isBusy={isUploading}
             disabled={isDisabled}
             onPress={() => savePlace({ publishes: true })}
           />

@@ -12,13 +12,18 @@ const VALUE_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 /** A day without a daylight-saving change, on which every time exists. */
 const TIME_REFERENCE_DAY = '2024-01-10';
 
-function getPickerOptions({ mode, initialValue, minimumDay = MIN_DAY }: DatePickerProps) {
+function getPickerOptions({
+  mode,
+  initialValue,
+  minimumDay = MIN_DAY,
+  maximumDay = MAX_DAY,
+}: DatePickerProps) {
   if (mode === 'time') return { mode, value: parseISO(`${TIME_REFERENCE_DAY}T${initialValue}`) };
   return {
     mode,
     value: parseISO(`${initialValue}T12:00`),
     minimumDate: parseISO(minimumDay),
-    maximumDate: parseISO(MAX_DAY),
+    maximumDate: parseISO(`${maximumDay}T23:59`),
   };
 }
 

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listPhotos, MAX_PHOTO_COUNT, type Media, type MediaKind } from '../../../domain/media';
 import { useServices } from '../../contexts/ServicesContext';
@@ -29,6 +29,14 @@ export function useMediaEditor(placeId: string, media: Media[], editor: PlaceEdi
   const cache = useEditorCache(placeId);
   const [uploads, setUploads] = useState<Upload[]>([]);
 
+  // Leaving the form discards its pending uploads.
+  const unmountSignal = useRef<AbortSignal>(undefined);
+  useEffect(() => {
+    const controller = new AbortController();
+    unmountSignal.current = controller.signal;
+    return () => controller.abort();
+  }, []);
+
   const pendingPhotos = uploads.filter(({ kind, file }) => kind === 'photo' && !file.refusal);
   const freePhotoCount = MAX_PHOTO_COUNT - listPhotos({ media }).length - pendingPhotos.length;
 
@@ -48,9 +56,10 @@ export function useMediaEditor(placeId: string, media: Media[], editor: PlaceEdi
     async mutationFn({ id, kind, file }: Upload) {
       const title = kind === 'audio' ? getDefaultStoryTitle(file) : '';
       const part = await device.createUploadPart(file);
-      return api.media.uploadMedia(placeId, { id, kind, title }, part, (progress) =>
-        updateUpload(id, { progress }),
-      );
+      return api.media.uploadMedia(placeId, { id, kind, title }, part, {
+        signal: unmountSignal.current,
+        onProgress: (progress) => updateUpload(id, { progress }),
+      });
     },
   });
 

@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import type { EditorPlace } from '../../../domain/place';
 import type { PlaceInput } from '../../../domain/placeInput';
 import { useServices } from '../../contexts/ServicesContext';
-import { getMissingRequirements } from '../../services/api/requestError';
+import { getMissingRequirements, hasErrorCode } from '../../services/api/requestError';
 import { useIsraelNow } from '../useNow';
 import { useEditorCache } from './editorQueries';
 import { resolvePlaceForm } from './placeFormResolver';
@@ -39,6 +39,8 @@ export function usePlaceEditor(
       publishes,
       ignoresConflict = false,
     }: SaveOptions & { input: PlaceInput }) {
+      form.setValue('activityTypes', input.activityTypes, { shouldDirty: true });
+      form.setValue('newActivityTypes', '');
       const savedValues = structuredClone(form.getValues());
       await writer.saveFields(input, ignoresConflict);
       await writer.saveStoryTitles(savedValues.editedStoryTitles);
@@ -56,7 +58,9 @@ export function usePlaceEditor(
         cache.setPlace(await api.editor.unpublishPlace(placeId));
         toasts.showToast(t('editor.unpublished'));
       } else {
-        await api.editor.deletePlace(placeId);
+        await api.editor.deletePlace(placeId).catch((error: unknown) => {
+          if (!hasErrorCode(error, 'not_found')) throw error;
+        });
         cache.invalidateLists();
         toasts.showToast(t('editor.deleted'));
       }

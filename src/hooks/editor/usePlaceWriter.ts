@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { listStories } from '../../../domain/media';
 import type { PlaceInput } from '../../../domain/placeInput';
 import { useServices } from '../../contexts/ServicesContext';
-import { shouldRetry } from '../../services/api/requestError';
+import { hasErrorCode, shouldRetry } from '../../services/api/requestError';
 import { useEditorCache } from './editorQueries';
 
 /** Writes one place's fields, and tracks the version that the form is based on. */
@@ -24,9 +24,15 @@ export function usePlaceWriter(placeId: string) {
   async function saveFields(input: PlaceInput, ignoresConflict: boolean) {
     await createDraftIfNew(input);
     const updatedAt = ignoresConflict ? undefined : baseVersion.current;
-    const place = await api.editor.updatePlace(placeId, { ...input, updatedAt });
-    baseVersion.current = place.updatedAt;
-    cache.setPlace(place);
+    try {
+      const place = await api.editor.updatePlace(placeId, { ...input, updatedAt });
+      baseVersion.current = place.updatedAt;
+      cache.setPlace(place);
+    } catch (error) {
+      // Another editor deleted the place. The next save creates it again as a draft.
+      if (hasErrorCode(error, 'not_found')) baseVersion.current = undefined;
+      throw error;
+    }
   }
 
   async function saveStoryTitles(titlesById: Record<string, string>) {

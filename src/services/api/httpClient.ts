@@ -45,7 +45,8 @@ export function createHttpClient(options: HttpClientOptions) {
       options.onReachable();
       return result;
     }
-    // A reply without the API's error body comes from a proxy or a captive portal.
+    if (response.status === 413) throw new RequestError('too_large', response.status);
+    // Any other reply without the API's error body comes from a proxy or a captive portal.
     const { error } = errorBodySchema.safeParse(response.data).data ?? throwOffline();
     if (response.status === 401 && token) options.onUnauthorized(token);
     throw new RequestError(error.code, response.status, { missing: error.missing });

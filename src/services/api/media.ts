@@ -10,7 +10,7 @@ export function createMediaApi(http: HttpClient) {
       placeId: string,
       fields: Required<MediaUpload>,
       file: Blob,
-      onProgress: (fraction: number) => void,
+      { signal, onProgress }: { signal?: AbortSignal; onProgress: (fraction: number) => void },
     ) {
       const form = new FormData();
       for (const [name, value] of Object.entries(fields)) form.append(name, value);
@@ -19,6 +19,7 @@ export function createMediaApi(http: HttpClient) {
         method: 'POST',
         url: `/places/${placeId}/media`,
         data: form,
+        signal,
         timeout: UPLOAD_TIMEOUT_MS,
         onUploadProgress: ({ progress = 0 }) => onProgress(progress),
       });

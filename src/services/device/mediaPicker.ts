@@ -13,6 +13,14 @@ export interface PickedFile extends LocalFile {
   refusal?: 'unsupported_media' | 'too_large' | 'too_many_photos';
 }
 
+/** iPhones return HEIC, which the server cannot decode. */
+async function convertToJpeg(file: LocalFile): Promise<LocalFile> {
+  const image = await ImageManipulator.manipulate(file.uri).renderAsync();
+  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+  image.release();
+  return { ...file, uri, mimeType: 'image/jpeg' };
+}
+
 async function preparePhoto(asset: ImagePickerAsset): Promise<PickedFile> {
   const file = { uri: asset.uri, name: asset.fileName ?? '', mimeType: asset.mimeType ?? '' };
   if (
@@ -24,11 +32,7 @@ async function preparePhoto(asset: ImagePickerAsset): Promise<PickedFile> {
   if (UPLOADABLE_PHOTO_TYPE.test(file.mimeType)) return file;
   if (!CONVERTIBLE_PHOTO_TYPE.test(file.mimeType)) return { ...file, refusal: 'unsupported_media' };
 
-  // iPhones return HEIC, which the server cannot decode.
-  const image = await ImageManipulator.manipulate(asset.uri).renderAsync();
-  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
-  image.release();
-  return { ...file, uri, mimeType: 'image/jpeg' };
+  return convertToJpeg(file).catch(() => ({ ...file, refusal: 'unsupported_media' }));
 }
 
 export async function pickPhotos(maxCount: number): Promise<PickedFile[]> {

@@ -9,7 +9,8 @@ export interface LinkService {
   /** A hint for display only: it can be wrong on both platforms. */
   canOpenUrl: (url: string) => Promise<boolean>;
   openSettings: () => Promise<void>;
-  getInitialUrl: () => Promise<string | null>;
+  /** Returns the URL that launched the app, on the first call only. */
+  takeInitialUrl: () => Promise<string | null>;
   /** Returns a function that unsubscribes. */
   subscribeToUrls: (listener: (url: string) => void) => () => void;
 }
@@ -61,6 +62,7 @@ export interface DatePickerProps {
   mode: 'date' | 'time';
   initialValue: string;
   minimumDay?: string;
+  maximumDay?: string;
   onConfirm: (value: string) => void;
   /** Called on both confirmation and cancellation. */
   onClose: () => void;
