@@ -18,11 +18,14 @@ export interface Track {
 interface PlayerState {
   track: Track | null;
   isPlaying: boolean;
+  isBuffering: boolean;
   positionSec: number;
+  /** The decoder's value once known; the server estimates it for some MP3 files. */
+  durationSec: number;
   error: 'offline' | 'failed' | null;
 }
 
-const IDLE_STATE: PlayerState = { track: null, isPlaying: false, positionSec: 0, error: null };
+const STOPPED_STATE = { isPlaying: false, isBuffering: false, error: null };
 
 // Playback with the screen locked requires this mode together with setActiveForLockScreen.
 const AUDIO_MODE = {
@@ -37,30 +40,44 @@ export function getStoryTitle(story: Story): string {
 
 /** The app's only audio player. It is not tied to any screen. */
 export function createStoryPlayer(storyCache: StoryCache, isOffline: () => boolean) {
-  const store = createStore(() => IDLE_STATE);
+  const store = createStore<PlayerState>(() => ({
+    ...STOPPED_STATE,
+    track: null,
+    positionSec: 0,
+    durationSec: 0,
+  }));
   let audioPlayer: AudioPlayer | null = null;
 
   function releasePlayer(): void {
+    store.setState(STOPPED_STATE);
     if (!audioPlayer) return;
     audioPlayer.removeAllListeners('playbackStatusUpdate');
-    audioPlayer.pause();
     audioPlayer.clearLockScreenControls();
-    // remove() only unregisters the player; release() frees its native decoder.
+    // remove() only unregisters the player; release() stops it and frees its decoder. pause() is
+    // avoided because on iOS it deactivates the audio session while the next story buffers.
     audioPlayer.remove();
     audioPlayer.release();
     audioPlayer = null;
   }
 
-  function handleStatus({ error, didJustFinish, playing, currentTime }: AudioStatus): void {
-    if (error || didJustFinish) {
+  function handleStatus(status: AudioStatus): void {
+    if (status.error || status.didJustFinish) {
       releasePlayer();
-      store.setState({ isPlaying: false, positionSec: 0, error: error ? 'failed' : null });
-    } else {
-      store.setState({ isPlaying: playing, positionSec: currentTime });
+      // After an error the position is kept, so that Play continues from it.
+      store.setState(status.error ? { error: 'failed' } : { positionSec: 0 });
+      return;
     }
+    store.setState(({ durationSec }) => ({
+      isPlaying: status.playing,
+      isBuffering: status.isBuffering || !(status.duration > 0),
+      positionSec: status.currentTime,
+      durationSec: status.duration > 0 ? Math.round(status.duration) : durationSec,
+    }));
   }
 
   function startPlayer({ place, story }: Track, uri: string): void {
+    const { positionSec } = store.getState();
+    store.setState({ isBuffering: true });
     audioPlayer = createAudioPlayer({ uri });
     audioPlayer.addListener('playbackStatusUpdate', handleStatus);
     audioPlayer.setActiveForLockScreen(
@@ -72,12 +89,11 @@ export function createStoryPlayer(storyCache: StoryCache, isOffline: () => boole
       },
       { showSeekBackward: true, showSeekForward: true },
     );
+    if (positionSec > 0) seekTo(positionSec);
     audioPlayer.play();
   }
 
   async function loadTrack(track: Track): Promise<void> {
-    releasePlayer();
-    store.setState({ ...IDLE_STATE, track });
     const cachedUri = await storyCache.findStoryUri(track.story);
     await setAudioModeAsync(AUDIO_MODE);
     // A later call took over during the awaits.
@@ -88,23 +104,27 @@ export function createStoryPlayer(storyCache: StoryCache, isOffline: () => boole
     if (!cachedUri) await storyCache.saveStory(track.story);
   }
 
-  /** Resumes `track` when it is already loaded. */
+  /** Continues from the current position when `track` is the current story. */
   function playTrack(track: Track): void {
-    if (audioPlayer && store.getState().track?.story.id === track.story.id) audioPlayer.play();
-    else loadTrack(track).catch(() => store.setState({ error: 'failed' }));
+    const isCurrentStory = store.getState().track?.story.id === track.story.id;
+    if (isCurrentStory && audioPlayer) return audioPlayer.play();
+
+    releasePlayer();
+    store.setState(
+      isCurrentStory ? { track } : { track, positionSec: 0, durationSec: track.story.durationSec },
+    );
+    loadTrack(track).catch(() => store.setState({ error: 'failed' }));
   }
 
   function seekTo(seconds: number): void {
-    const { track } = store.getState();
-    if (!audioPlayer || !track) return;
-    const positionSec = Math.min(Math.max(seconds, 0), track.story.durationSec);
+    const positionSec = Math.min(Math.max(seconds, 0), store.getState().durationSec);
     store.setState({ positionSec });
-    void audioPlayer.seekTo(positionSec);
+    void audioPlayer?.seekTo(positionSec);
   }
 
   function stopPlayback(): void {
     releasePlayer();
-    store.setState(IDLE_STATE);
+    store.setState({ track: null });
   }
 
   return { ...store, playTrack, pausePlayback: () => audioPlayer?.pause(), seekTo, stopPlayback };

@@ -39,9 +39,13 @@ function SkipButton({ isForward, onPress }: { isForward?: boolean; onPress: () =
 export function PlayerControls({ track }: { track: Track }) {
   const { t } = useTranslation();
   const { storyPlayer } = useServices();
-  const positionSec = useStore(storyPlayer, (state) => state.positionSec);
+  const { positionSec, durationSec, isBuffering } = useStore(storyPlayer);
   const [barWidth, setBarWidth] = useState(1);
-  const { durationSec } = track.story;
+  const captions = [
+    formatSeconds(positionSec),
+    isBuffering ? t('common.loading') : '',
+    formatSeconds(durationSec),
+  ];
 
   const skipForward = () => storyPlayer.seekTo(positionSec + SKIP_SECONDS);
   const skipBack = () => storyPlayer.seekTo(positionSec - SKIP_SECONDS);
@@ -54,7 +58,7 @@ export function PlayerControls({ track }: { track: Track }) {
       <GestureDetector gesture={seekGesture}>
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label={t('stories.progress')}
           aria-valuemin={0}
           aria-valuemax={durationSec}
@@ -70,9 +74,9 @@ export function PlayerControls({ track }: { track: Track }) {
         </View>
       </GestureDetector>
       <Row style={styles.times}>
-        {[positionSec, durationSec].map((seconds, index) => (
+        {captions.map((caption, index) => (
           <AppText key={index} variant="caption" color="secondaryText">
-            {formatSeconds(seconds)}
+            {caption}
           </AppText>
         ))}
       </Row>

@@ -102,6 +102,13 @@ describe('the story player', () => {
     expect(nativePlayer.seekTo).toHaveBeenCalledWith(0);
   });
 
+  test('continues from the same position after a lost stream', async () => {
+    const [, emitStatus] = (await playStory('a')).addListener.mock.calls[0];
+    emitStatus({ playing: true, currentTime: 35, duration: 60 });
+    emitStatus({ error: 'Connection lost' });
+    expect((await playStory('a')).seekTo).toHaveBeenCalledWith(35);
+  });
+
   test('reports a playback error', async () => {
     const [, emitStatus] = (await playStory('a')).addListener.mock.calls[0];
     emitStatus({ error: 'Decoder failed' });
