@@ -43,6 +43,22 @@ function PinMarker({ pin }: { pin: Pin }) {
   );
 }
 
+/** Adds new markers only at the end: on Android, react-native-maps 1.27 overwrites on an insert. */
+function PinMarkers({ pins }: { pins: Pin[] }) {
+  const [renderedKeys, setRenderedKeys] = useState<string[]>([]);
+  // The selection is part of the key, so that a changed marker is rasterized again.
+  const pinsByKey = new Map(pins.map((pin) => [`${pin.key} ${pin.isSelected}`, pin]));
+  const keys = [
+    ...new Set([...renderedKeys.filter((key) => pinsByKey.has(key)), ...pinsByKey.keys()]),
+  ];
+  if (keys.join() !== renderedKeys.join()) setRenderedKeys(keys);
+
+  return keys.map((key) => {
+    const pin = pinsByKey.get(key);
+    return pin && <PinMarker key={key} pin={pin} />;
+  });
+}
+
 export function GoogleMap(props: MapViewProps) {
   const { bounds, insets, onMapPress } = props;
   const size = useWindowDimensions();
@@ -82,9 +98,7 @@ export function GoogleMap(props: MapViewProps) {
         onPoiClick={({ nativeEvent }) => onMapPress(fromLatLng(nativeEvent.coordinate))}
         style={StyleSheet.absoluteFill}
       >
-        {pins.map((pin) => (
-          <PinMarker key={`${pin.key} ${pin.isSelected}`} pin={pin} />
-        ))}
+        <PinMarkers pins={pins} />
       </MapView>
       <ZoomButtons
         top={insets.top}

@@ -54,6 +54,19 @@ test('clusters 450 places into few native markers', () => {
   expect(screen.UNSAFE_getAllByType('Marker').length).toBeLessThan(20);
 });
 
+test('a marker that comes into view is added after the existing ones', () => {
+  renderMap({ markers: [buildMarker('a', 30), buildMarker('b', 33)] });
+  for (const longitudeDelta of [0.1, 8]) {
+    fireEvent(getMapView(), 'regionChangeComplete', {
+      latitude: 33,
+      longitude: 35,
+      longitudeDelta,
+    });
+  }
+  const labels = screen.UNSAFE_getAllByType('Marker').map(({ props }) => props.accessibilityLabel);
+  expect(labels).toEqual(['מקום b', 'מקום a']);
+});
+
 test('a marker press reports its id', () => {
   const { onMarkerPress } = renderMap({ markers: [buildMarker('a', 30), buildMarker('b', 33)] });
   fireEvent.press(screen.getByLabelText('מקום b'));
