@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions, PHONE_CONTEXT_OPTIONS } from './test/support/chromium';
 
@@ -7,7 +8,7 @@ export default defineConfig({
   outputDir: '.data/journeys',
   globalSetup: './test/journeys/globalSetup.ts',
   fullyParallel: true,
-  workers: '100%',
+  workers: availableParallelism(),
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },

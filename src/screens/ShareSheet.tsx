@@ -34,7 +34,12 @@ export function ShareSheet({ route }: ScreenProps<'Share'>) {
   );
 
   return (
-    <Sheet title={t('invitation.title')} subtitle={place.name} footer={footer}>
+    <Sheet
+      title={t('invitation.title')}
+      subtitle={place.name}
+      footer={footer}
+      holdsInput={draft.note !== ''}
+    >
       <SchedulePicker draft={draft} />
       {draft.hasPassed && <Notice icon="time-outline" text={t('invitation.timePassed')} />}
       {draft.isVenueClosed && <Notice icon="time-outline" text={t('invitation.closed')} />}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInForm } from '../components/account/SignInForm';
@@ -10,12 +11,14 @@ export function SignInSheet({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const isSignedIn = useProfile() !== undefined;
 
+  const isFocused = useIsFocused();
+
   useEffect(() => {
-    if (isSignedIn) navigation.goBack();
-  }, [isSignedIn, navigation]);
+    if (isSignedIn && isFocused) navigation.goBack();
+  }, [isSignedIn, isFocused, navigation]);
 
   return (
-    <Sheet title={t('account.signInTitle')}>
+    <Sheet holdsInput title={t('account.signInTitle')}>
       <SignInForm />
     </Sheet>
   );

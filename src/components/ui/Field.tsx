@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Column } from './Flex';
 
@@ -10,6 +11,7 @@ export interface FieldProps {
 
 /** A control with its label above, and its error or hint below. */
 export function Field({ label, hint, errorText, children }: PropsWithChildren<FieldProps>) {
+  useAnnouncement(errorText);
   return (
     <Column gap={6}>
       <AppText variant="label" color="secondaryText">

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADII } from '../../theme/layout';
 import { AppText } from './AppText';
 import { Column, Row } from './Flex';
@@ -21,6 +22,7 @@ export function Notice({
   children,
 }: NoticeProps) {
   const { color, background } = useTone(tone);
+  useAnnouncement(tone === 'negative' ? text : undefined);
   return (
     <Column
       gap={8}

@@ -3,8 +3,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
+  Keyboard,
   KeyboardAvoidingView,
-  Pressable,
   ScrollView,
   StyleSheet,
   View,
@@ -18,6 +18,7 @@ import { AppText } from './AppText';
 import { BottomBar } from './BottomBar';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
+import { Touchable } from './Touchable';
 
 const SLIDE_DISTANCE = 160;
 
@@ -25,10 +26,12 @@ interface SheetProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
   footer?: ReactNode;
+  /** A tap outside then closes only the keyboard, so that typed text is not lost. */
+  holdsInput?: boolean;
 }
 
 /** The frame of a stack screen that is presented as a bottom sheet. */
-export function Sheet({ title, subtitle, footer, children }: SheetProps) {
+export function Sheet({ title, subtitle, footer, holdsInput, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useStackNavigation();
@@ -48,7 +51,12 @@ export function Sheet({ title, subtitle, footer, children }: SheetProps) {
       behavior="padding"
       style={[styles.scrim, { paddingTop: insets.top + 16 }]}
     >
-      <Pressable aria-hidden tabIndex={-1} onPress={closeSheet} style={StyleSheet.absoluteFill} />
+      <Touchable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => (holdsInput ? Keyboard.dismiss() : closeSheet())}
+        style={StyleSheet.absoluteFill}
+      />
       <Animated.View
         role="dialog"
         aria-modal

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 import { createStylesHook } from '../../contexts/ColorsContext';
 import { useServices } from '../../contexts/ServicesContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTabBarClearance } from '../../hooks/useBottomInset';
 import { RADII, SHADOWS, TOUCH_TARGET } from '../../theme/layout';
 import { AppText } from './AppText';
@@ -17,10 +17,10 @@ export function ToastHost() {
   const { toasts } = useServices();
   const { toast } = useStore(toasts);
   const bottom = useTabBarClearance();
+  useAnnouncement(toast?.text);
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.text);
     const timer = setTimeout(
       toasts.hideToast,
       toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS,

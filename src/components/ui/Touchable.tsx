@@ -5,17 +5,23 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useStrayTapGuard } from '../../hooks/useStrayTapGuard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A Pressable with the button role and visible pressed and disabled states. */
-export function Touchable({ style, ...pressableProps }: TouchableProps) {
+/** A Pressable with the button role, visible pressed and disabled states, and no stray taps. */
+export function Touchable({ style, onPress, ...pressableProps }: TouchableProps) {
+  const { recordTouch, consumeStrayTap } = useStrayTapGuard();
   return (
     <Pressable
       role="button"
       {...pressableProps}
+      onTouchStart={recordTouch}
+      onPress={(event) => {
+        if (!consumeStrayTap()) onPress?.(event);
+      }}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
