@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { listDirtyRows } from '../../domain/deviceFavorites';
+import { readLocationIfGranted } from '../services/device/location';
 import type { Services } from './createServices';
 
 // NetInfo's own reachability test polls a Google host; the connectivity store probes the API.
@@ -9,12 +10,17 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /** Connects the stores to launch, foreground and reconnect. Returns a function that stops. */
 export function startBackgroundSync(services: Services): () => void {
-  const { api, session, connectivity, favorites, syncScheduler, queryClient } = services;
+  const { api, session, connectivity, favorites, filters, syncScheduler, queryClient } = services;
 
   function syncAccount(): void {
     void syncScheduler.runTask();
     // On failure the stored profile stays in use.
     if (session.getToken()) api.account.fetchProfile().then(session.updateProfile, () => {});
+  }
+
+  async function refreshSortOrigin(): Promise<void> {
+    const location = filters.getState().sortOrigin && (await readLocationIfGranted());
+    if (location) filters.setState(({ sortOrigin }) => ({ sortOrigin: sortOrigin && location }));
   }
 
   function flushStores(): void {
@@ -26,7 +32,9 @@ export function startBackgroundSync(services: Services): () => void {
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     focusManager.setFocused(appState === 'active');
     flushStores();
-    if (appState === 'active') syncAccount();
+    if (appState !== 'active') return;
+    syncAccount();
+    void refreshSortOrigin();
   });
 
   const cleanups = [

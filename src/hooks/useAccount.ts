@@ -1,7 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useServices } from '../contexts/ServicesContext';
+import { hasErrorCode } from '../services/api/requestError';
 
 export function useProfile() {
   return useStore(useServices().session, ({ value }) => value?.profile);
@@ -21,10 +23,19 @@ export function useAccountDeletion() {
   const { t } = useTranslation();
   const { api, session, favorites, toasts } = useServices();
 
+  const [userId] = useState(session.getUserId);
+  const hasUnansweredRequest = useRef(false);
+
+  /** A 401 after a request that got no reply means that request deleted the account. */
+  function rethrowUnlessDeleted(error: unknown) {
+    if (hasUnansweredRequest.current && hasErrorCode(error, 'unauthorized')) return;
+    if (hasErrorCode(error, 'offline')) hasUnansweredRequest.current = true;
+    throw error;
+  }
+
   return useMutation({
     async mutationFn() {
-      const userId = session.getUserId();
-      await api.account.deleteAccount();
+      await api.account.deleteAccount().catch(rethrowUnlessDeleted);
       session.endSession();
       if (userId) favorites.deleteUserFavorites(userId);
       toasts.showToast(t('account.deleted'));

@@ -35,7 +35,10 @@ export function useSignIn() {
   const verification = useMutation({
     mutationFn: api.account.verifyCode,
     onSuccess: session.startSession,
-    onError: showError,
+    onError(error) {
+      showError(error);
+      if (hasErrorCode(error, 'invalid_code')) setCode('');
+    },
   });
 
   const isBusy = sending.isPending || verification.isPending;

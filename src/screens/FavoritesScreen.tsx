@@ -3,6 +3,7 @@ import { FavoriteRow } from '../components/favorites/FavoriteRow';
 import { SyncStatusLine } from '../components/favorites/SyncStatusLine';
 import { CatalogPlaceholder } from '../components/home/CatalogPlaceholder';
 import { TabHeader } from '../components/ui/Header';
+import { OfflineNotice } from '../components/ui/OfflineNotice';
 import { PageList } from '../components/ui/PageList';
 import { Screen } from '../components/ui/Screen';
 import { StateMessage } from '../components/ui/StateMessage';
@@ -46,6 +47,7 @@ export function FavoritesScreen() {
           <>
             <TabHeader leadIn={t('favorites.leadIn')} title={t('common.tabs.Favorites')} />
             <SyncStatusLine />
+            {items.length > 0 && <OfflineNotice text={t('directions.offline')} />}
           </>
         }
       />

@@ -38,6 +38,13 @@ test.describe('on the code step', () => {
     await expect(phone.getText('הקוד שגוי או שפג תוקפו')).toBeVisible();
   });
 
+  test('the correct code can be typed right after an incorrect one', async ({ phone }) => {
+    await codeField.pressSequentially(code === '111111' ? '222222' : '111111');
+    await expect(phone.page.getByRole('alert')).toBeVisible();
+    await codeField.pressSequentially(code);
+    await expect(phone.getButton(/יציאה מהחשבון/)).toBeVisible();
+  });
+
   test('"Offline" keeps the screen and the typed code', async ({ phone }) => {
     await phone.blockApi();
     await codeField.fill(code);

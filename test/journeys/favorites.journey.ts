@@ -130,8 +130,26 @@ test.describe('with a second phone on the account', () => {
   });
 });
 
-test.describe('on a slow API', () => {
+test.describe('on an unreliable API', () => {
   test.use({ usesStandIn: true });
+
+  test('an account deletion whose reply was lost completes on retry', async ({ phone, server }) => {
+    await phone.signIn(email);
+    await phone.pressButton(/מחיקת החשבון/);
+    await phone.getField(/לאישור/).fill('מחיקה');
+    await phone.context.route(
+      `${server.url}/account`,
+      async (route) => {
+        await route.fetch();
+        await route.abort();
+      },
+      { times: 1 },
+    );
+    await phone.pressButton('מחיקה לצמיתות');
+    await expect(phone.getText('אין חיבור')).toBeVisible();
+    await phone.pressButton('מחיקה לצמיתות');
+    await phone.expectFavorites([]);
+  });
 
   test('five quick taps end as the last one', async ({ phone, server }) => {
     await phone.signIn(email);

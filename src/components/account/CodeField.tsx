@@ -49,6 +49,7 @@ export function CodeField({ code, errorText, onChange }: CodeFieldProps) {
           caretHidden
           inputMode="numeric"
           autoComplete="one-time-code"
+          selection={{ start: code.length, end: code.length }}
           value={code}
           onChangeText={onChange}
           style={[StyleSheet.absoluteFill, styles.input]}
