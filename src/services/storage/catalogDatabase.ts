@@ -14,6 +14,8 @@ async function migrateDatabase(database: SQLiteDatabase): Promise<void> {
   const row = await database.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
   const pendingSql = MIGRATIONS.slice(row?.user_version).join('\n');
   if (pendingSql === '') return;
+  // Every start reads the whole file, and large pages need fewer reads.
+  await database.execAsync('PRAGMA page_size = 65536');
   await database.execAsync(
     `BEGIN; ${pendingSql} PRAGMA user_version = ${MIGRATIONS.length}; COMMIT`,
   );
