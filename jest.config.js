@@ -11,6 +11,8 @@ const TRANSFORMED_PACKAGES = [
 
 export default {
   testTimeout: 120_000,
+  // Bounded by PostgreSQL's default of 100 connections: a worker opens up to 20.
+  maxWorkers: 4,
   projects: [
     {
       displayName: 'server',

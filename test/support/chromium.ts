@@ -9,6 +9,17 @@ const CANDIDATES = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
+// This list replaces Playwright's own.
+const DISABLED_FEATURES = [
+  // Each browser context would otherwise start renderer processes for the address bar.
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'SpareRendererForSitePerProcess'],
+  // Background network traffic.
+  ...['MediaRouter', 'OptimizationHints', 'NetworkTimeServiceQuerying', 'PreconnectToSearch'],
+  // Incompatible with Playwright's navigation, routing and input.
+  ...['HttpsUpgrades', 'PaintHolding', 'DestroyProfileOnBrowserClose'],
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+];
+
 export function findChromium(): string {
   const candidates = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : CANDIDATES;
   const executablePath = candidates
@@ -22,8 +33,12 @@ export function findChromium(): string {
 export function getLaunchOptions() {
   return {
     executablePath: findChromium(),
-    // Every host except loopback fails to resolve.
-    args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
+    args: [
+      // Every host except loopback fails to resolve.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+      '--disable-gpu',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+    ],
   };
 }
 
