@@ -21,7 +21,6 @@ export class Phone {
     this.page.getByText(text).and(this.page.locator(':not([aria-hidden="true"] *)'));
   getCard = (placeName) => this.page.getByRole('article').filter({ hasText: placeName });
 
-  pressButton = (name) => this.getButton(name).click();
   selectOption = (name) => this.getControl('radio', name).click();
   selectTab = (name) => this.getControl('tab', name).click();
   openPlace = (placeName) => this.getCard(placeName).getByRole('link').last().click();
@@ -32,6 +31,19 @@ export class Phone {
 
   listOpenedUrls = () => this.listLogged('open ');
   listSharedTexts = () => this.listLogged('share ');
+
+  async pressButton(name) {
+    await this.getButton(name).waitFor();
+    await this.waitForSheetAnimation();
+    await this.getButton(name).click();
+    await this.waitForSheetAnimation();
+  }
+
+  /** A sheet that starts to slide between mouse-down and mouse-up loses the click. */
+  async waitForSheetAnimation() {
+    const movingSheet = '[role=dialog][style*="translateY"]:not([style*="translateY(0px)"])';
+    await this.page.locator(movingSheet).first().waitFor({ state: 'detached' });
+  }
 
   listLogged(prefix) {
     const lines = this.consoleLines.filter((line) => line.startsWith(prefix));
