@@ -2,11 +2,8 @@ import type { Router } from 'express';
 import { catalogQuerySchema } from '../../domain/catalog';
 import type { ServerContext } from '../context';
 import { parseInput } from '../errors';
-import { isEditorRequest } from '../middleware/authentication';
-import { getPlaceId } from '../middleware/pathParams';
-import { readPublishedPlace } from '../services/catalog';
+import { readVisiblePlace } from '../middleware/visiblePlace';
 import { encodeCatalogBody } from '../services/catalogBodies';
-import { readEditorPlace } from '../services/placeReads';
 
 export function registerCatalogRoutes(router: Router, context: ServerContext): void {
   router.get('/places', async (request, response) => {
@@ -19,8 +16,6 @@ export function registerCatalogRoutes(router: Router, context: ServerContext): v
   });
 
   router.get('/places/:placeId', async (request, response) => {
-    const isEditor = await isEditorRequest(context, request);
-    const readPlace = isEditor ? readEditorPlace : readPublishedPlace;
-    response.json(await readPlace(context, getPlaceId(request)));
+    response.json(await readVisiblePlace(context, request));
   });
 }

@@ -3,11 +3,10 @@ import { coalesceCalls } from '../../domain/coalesceCalls';
 import { crowdReportSchema } from '../../domain/crowd';
 import type { ServerContext } from '../context';
 import { parseInput } from '../errors';
-import { isEditorRequest, requireMember } from '../middleware/authentication';
+import { requireMember } from '../middleware/authentication';
 import { getPlaceId } from '../middleware/pathParams';
-import { readPublishedPlace } from '../services/catalog';
+import { readVisiblePlace } from '../middleware/visiblePlace';
 import { addCrowdReport, listCrowdSummaries, readCrowdSummary } from '../services/crowd';
-import { readEditorPlace } from '../services/placeReads';
 
 export function registerCrowdRoutes(router: Router, context: ServerContext): void {
   const readSummariesBody = coalesceCalls(async () =>
@@ -19,9 +18,7 @@ export function registerCrowdRoutes(router: Router, context: ServerContext): voi
   });
 
   router.get('/places/:placeId/crowd', async (request, response) => {
-    const isEditor = await isEditorRequest(context, request);
-    const readPlace = isEditor ? readEditorPlace : readPublishedPlace;
-    const place = await readPlace(context, getPlaceId(request));
+    const place = await readVisiblePlace(context, request);
     response.json(await readCrowdSummary(context, place.id));
   });
 
