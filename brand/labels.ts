@@ -71,3 +71,8 @@ export const OPENING_LABELS = {
   closed: 'סגור',
   unlisted: 'שעות הפתיחה לא צוינו',
 };
+
+export const SCHEDULE_WARNINGS = {
+  passed: 'תאריך הטיול כבר עבר',
+  closed: 'לפי שעות הפתיחה, המקום סגור במועד הזה',
+};

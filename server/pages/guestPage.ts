@@ -1,4 +1,5 @@
 import { formatDayAndTime, formatInvitationSentence, formatWeekday } from '../../brand/dateText';
+import { SCHEDULE_WARNINGS } from '../../brand/labels';
 import {
   formatCheckDate,
   formatCost,
@@ -53,9 +54,9 @@ function listStoreLinks({ APP_STORE_URL, PLAY_STORE_URL }: ServerConfig) {
 
 function getScheduleWarning(place: Place, { day, time }: Invitation, today: string) {
   if (!day) return null;
-  if (day < today) return 'תאריך הטיול כבר עבר';
+  if (day < today) return SCHEDULE_WARNINGS.passed;
   const isClosed = isClosedAt(place.venue?.openingHours ?? [], day, time);
-  return isClosed ? 'לפי שעות הפתיחה, המקום סגור במועד הזה' : null;
+  return isClosed ? SCHEDULE_WARNINGS.closed : null;
 }
 
 export function renderGuestPage(

@@ -1,3 +1,5 @@
+import { SCHEDULE_WARNINGS } from '../../brand/labels';
+
 export const invitation = {
   share: 'שיתוף',
   title: 'יוצאים ביחד',
@@ -17,13 +19,13 @@ export const invitation = {
   note: 'כמה מילים מכם (לא חובה)',
   notePlaceholder: 'למשל: מביאים בגדי ים',
   preview: 'כך תיראה ההודעה',
-  closed: 'לפי שעות הפתיחה, המקום סגור במועד הזה',
+  closed: SCHEDULE_WARNINGS.closed,
   timePassed: 'המועד שבחרתם כבר עבר',
   sendWhatsApp: 'הזמנת חברים בוואטסאפ',
   more: 'עוד…',
   invite: 'הזמנת חברים',
   invited: 'הוזמנתם לטיול',
-  passed: 'תאריך הטיול כבר עבר',
+  passed: SCHEDULE_WARNINGS.passed,
   addToCalendar: 'הוספה ליומן',
   keep: 'שמירת הטיול',
   kept: 'הטיול שמור במסך הבית',
