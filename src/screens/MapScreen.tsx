@@ -27,6 +27,7 @@ export function MapScreen() {
   const top = statusBarHeight + toolbarHeight;
   const bottom = useTabBarClearance();
 
+  // The copy makes the camera fit the country again after a region was chosen.
   const bounds = useMemo(
     () => (region ? getRegionBounds(region) : { ...COUNTRY_BOUNDS }),
     [region],
